@@ -1,0 +1,24 @@
+import { once } from 'node:events';
+import { createServer } from '@arnika/server';
+import cors from 'cors';
+import express from 'express';
+
+/** Starts the real server behind CORS, which a browser needs and a phone does not. */
+export async function listen({ port = 0, host = '127.0.0.1', publicHost = host }, parts) {
+  const front = express();
+  const listener = front.listen(port, host);
+  await once(listener, 'listening');
+
+  const url = `http://${publicHost}:${listener.address().port}`;
+  const { app, sweep } = createServer({
+    ...parts,
+    settings: { ...parts.settings, publicUrl: url },
+  });
+  front.use(cors({ origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/, maxAge: 600 }), app);
+
+  async function stop() {
+    listener.close().closeAllConnections();
+    await sweep.stop();
+  }
+  return { url, sweep, stop };
+}

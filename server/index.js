@@ -1,0 +1,39 @@
+import { once } from 'node:events';
+import { createPortal } from './src/adapters/portal.js';
+import { createSmtpMailer } from './src/adapters/smtpMailer.js';
+import { createServer } from './src/createServer.js';
+import { openDatabase } from './src/database/openDatabase.js';
+import { createLogger } from './src/logger.js';
+import { readSettings } from './src/settings.js';
+
+function stopWith(message) {
+  process.stderr.write(`${message}\n`);
+  process.exit(1);
+}
+
+const { settings, complaints } = readSettings(process.env);
+if (complaints) stopWith(complaints.join('\n'));
+
+const logger = createLogger();
+const database = await openDatabase(settings.databaseUrl).catch((error) =>
+  stopWith(`DATABASE_URL: the database could not be opened (${error.message || error.name})`),
+);
+const { app, sweep } = createServer({
+  database,
+  logger,
+  settings,
+  portal: createPortal(settings.portal),
+  mailer: createSmtpMailer(settings.mail),
+  clock: { now: () => new Date() },
+});
+
+const listener = app.listen(settings.port, settings.host);
+await once(listener, 'listening').catch((error) => stopWith(`PORT, HOST: ${error.message}`));
+sweep.start();
+logger.info({ port: listener.address().port }, 'Listening');
+
+async function shutDown() {
+  await Promise.all([once(listener.close(), 'close'), sweep.stop()]);
+  await database.close();
+}
+process.once('SIGTERM', shutDown).once('SIGINT', shutDown);

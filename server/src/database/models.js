@@ -1,0 +1,27 @@
+import { defineBookingModels } from '../booking/models.js';
+import { defineCatalogueModels } from '../catalogue/models.js';
+import { defineChangeModel } from '../changes/model.js';
+import { defineJobModel } from '../jobs/model.js';
+import { defineNotificationModel } from '../notifications/model.js';
+import { definePatientModel } from '../profile/model.js';
+import { defineSessionModels } from '../sign-in/models.js';
+import { defineSlotModels } from '../slots/models.js';
+import { defineWatchModel } from '../watches/model.js';
+
+// A model comes after those that it refers to.
+const definitions = [
+  defineCatalogueModels,
+  definePatientModel,
+  defineSessionModels,
+  defineSlotModels,
+  defineBookingModels,
+  defineWatchModel,
+  defineNotificationModel,
+  defineChangeModel,
+  defineJobModel,
+];
+
+export function defineModels(sequelize) {
+  for (const define of definitions) define(sequelize);
+  return sequelize.models;
+}

@@ -1,0 +1,33 @@
+import { appointmentRoutes } from './booking/appointmentRoutes.js';
+import { holdRoutes } from './booking/holdRoutes.js';
+import { receptionRoutes } from './booking/receptionRoutes.js';
+import { catalogueRoutes } from './catalogue/routes.js';
+import { changeRoutes } from './changes/routes.js';
+import { healthRoute } from './database/healthRoute.js';
+import { homeRoute } from './home/route.js';
+import { mailJob } from './notifications/mail.js';
+import { notificationRoutes } from './notifications/routes.js';
+import { profileRoutes } from './profile/routes.js';
+import { signInRoutes } from './sign-in/routes.js';
+import { slotPublishingRoutes } from './slots/publishingRoutes.js';
+import { slotSearchRoutes } from './slots/searchRoutes.js';
+import { watchJob } from './watches/alerts.js';
+import { watchRoutes } from './watches/routes.js';
+
+export const routes = [
+  slotSearchRoutes,
+  holdRoutes,
+  appointmentRoutes,
+  homeRoute,
+  signInRoutes,
+  watchRoutes,
+  notificationRoutes,
+  profileRoutes,
+  catalogueRoutes,
+  slotPublishingRoutes,
+  receptionRoutes,
+  changeRoutes,
+  healthRoute,
+].flat();
+
+export const jobs = [mailJob, watchJob];

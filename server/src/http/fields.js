@@ -1,0 +1,91 @@
+import { zoneName } from '@arnika/rules/time';
+import { z } from 'zod';
+
+// The building blocks of request schemas. Each accepts a value as other systems really write it.
+
+const MAX_BATCH_ITEMS = 10_000;
+
+/** Turns a value into its tidy form; where `tidy` returns null, the value is refused. */
+export const tidied = (schema, tidy, message) =>
+  schema.transform((value, context) => {
+    const tidyValue = tidy(value);
+    if (tidyValue === null) context.addIssue({ code: 'custom', message });
+    return tidyValue ?? z.NEVER;
+  });
+
+export const id = z.guid('Must be a UUID').toLowerCase();
+
+// PostgreSQL cannot store NUL or half a surrogate pair. U+FFFD is what a wrong encoding leaves.
+export const exactText = z
+  .string()
+  .refine((value) => !/[\0\uFFFD\p{Cs}]/u.test(value), 'Must be UTF-8 text with no NUL character');
+
+export const text = (maxLength = 200) =>
+  exactText.trim().normalize().min(1, 'Must not be empty').max(maxLength);
+
+const isBlank = (value) => typeof value === 'string' && value.trim() === '';
+
+/** Left out, null and blank all mean "no value". */
+export const optional = (schema) =>
+  z.preprocess((value) => (isBlank(value) ? null : value), schema.nullable()).default(null);
+
+const inThisEra = (value) => /^(19|20)/.test(value);
+const ERA = 'Must lie in the years 1900 to 2099';
+
+export const date = z.iso.date('Must be a date such as 2027-02-10').refine(inThisEra, ERA);
+
+const ISO_VARIANTS = /^(.{10})[T ](\d\d:\d\d)(:[\d.]+)?(?:(Z)|([+-]\d\d):?(\d\d)?)$/;
+const toRfc3339 = (value) =>
+  value.replace(
+    ISO_VARIANTS,
+    (_, day, time, seconds = ':00', utc, offsetHours, offsetMinutes = '00') =>
+      `${day}T${time}${seconds}${utc ?? `${offsetHours}:${offsetMinutes}`}`,
+  );
+
+export const instant = z
+  .string()
+  .overwrite(toRfc3339)
+  .check(
+    z.iso.datetime({
+      offset: true,
+      abort: true,
+      error: 'Must be a date and time with its offset, such as 2027-02-10T09:00:00+01:00',
+    }),
+  )
+  .refine(inThisEra, ERA)
+  .transform((value) => new Date(value));
+
+export const timezone = tidied(text(), zoneName, 'Must be an IANA zone such as Europe/Warsaw');
+
+export const amountMinor = z.int32('Must be a whole number of minor units').nonnegative();
+
+export const idInPath = z.object({ id });
+
+/** A check that no two items share a value of `field`. */
+export const distinctBy = (field) => (items, context) => {
+  const firstSeenAt = new Map();
+  items.forEach((item, index) => {
+    const first = firstSeenAt.get(item[field]);
+    if (first === undefined) firstSeenAt.set(item[field], index);
+    else
+      context.addIssue({ code: 'custom', path: [index, field], message: `Repeats item ${first}` });
+  });
+};
+
+/** An array whose length is checked before its items, so that a huge one is refused quickly. */
+export const boundedList = (item, maxLength) =>
+  z.preprocess((value, context) => {
+    if (Array.isArray(value) && value.length > maxLength) {
+      const message = `Must have at most ${maxLength} items`;
+      context.addIssue({ code: 'custom', message, params: { tooLarge: true } });
+    }
+    return value;
+  }, z.array(item).max(maxLength));
+
+export const batchOf = (item, distinctFields = ['id']) =>
+  z.object({
+    items: distinctFields.reduce(
+      (list, field) => list.superRefine(distinctBy(field)),
+      boundedList(item, MAX_BATCH_ITEMS),
+    ),
+  });

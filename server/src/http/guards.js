@@ -1,0 +1,42 @@
+import { timingSafeEqual } from 'node:crypto';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { findAccess } from '../sign-in/sessions.js';
+import { hashOf } from '../sign-in/tokens.js';
+import { spendPoint } from './limits.js';
+import { Problem } from './problem.js';
+
+const bearerOf = (request) => request.get('Authorization')?.match(/^Bearer +(.+)$/i)?.[1] ?? '';
+
+/** What each route's `access` means. `admit` refuses a request, or returns who is calling. */
+export function createGuards({ database, clock, settings }) {
+  const clinicKeyHash = Buffer.from(hashOf(settings.clinicApiKey));
+  const patientRate = new RateLimiterMemory({ points: settings.rateLimitPerMinute, duration: 60 });
+
+  async function identify(request) {
+    const token = bearerOf(request);
+    const access = token && (await findAccess(database, token));
+    if (!access) throw new Problem('unauthenticated');
+    return access;
+  }
+
+  async function admitPatient(request) {
+    const { patientId, expiresAt } = await identify(request);
+    if (expiresAt <= clock.now()) throw new Problem('unauthenticated');
+    await spendPoint(patientRate, patientId);
+    return { patientId };
+  }
+
+  function admitClinic(request) {
+    if (!timingSafeEqual(Buffer.from(hashOf(bearerOf(request))), clinicKeyHash)) {
+      throw new Problem('unauthenticated');
+    }
+  }
+
+  return {
+    anyone: { admit() {}, bodyLimit: '16kb' },
+    // An expired token may still sign its session out.
+    tokenHolder: { admit: identify },
+    patient: { admit: admitPatient, bodyLimit: '16kb' },
+    clinic: { admit: admitClinic, bodyLimit: '32mb' },
+  };
+}

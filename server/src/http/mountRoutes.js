@@ -1,0 +1,50 @@
+import express from 'express';
+import { refuseFields } from './problem.js';
+
+const REQUEST_PARTS = ['params', 'query', 'headers', 'body'];
+
+const sayWhatIsMissing = {
+  error: (issue) => (issue.input === undefined ? 'Is required' : undefined),
+};
+
+function validate(schema, request, part) {
+  const { data, error } = schema.safeParse(request[part] ?? {}, sayWhatIsMissing);
+  if (error) {
+    refuseFields(
+      error.issues.map(({ path, message }) => [path.join('.') || part, message]),
+      error.issues.some((issue) => issue.params?.tooLarge) ? 'too_large' : 'invalid',
+    );
+  }
+  return data;
+}
+
+/**
+ * A route is `{method, path, access, summary, handle}`, with a schema for each part of the request
+ * that it reads. `answer` is the schema of what `handle` returns: without one the status is 204.
+ * `errors` lists its own codes for the OpenAPI document.
+ */
+export function mountRoutes(app, routes, guards, context) {
+  for (const route of routes) {
+    const { admit, bodyLimit } = guards[route.access];
+    const parts = REQUEST_PARTS.filter((part) => route[part]);
+
+    // The caller is checked before a byte of the body is read.
+    async function guard(request, response, next) {
+      response.locals.caller = await admit(request);
+      next();
+    }
+
+    const readBody = route.body ? express.json({ limit: bodyLimit, type: () => true }) : [];
+
+    async function respond(request, response) {
+      const input = { ...response.locals.caller };
+      for (const part of parts) input[part] = validate(route[part], request, part);
+
+      const answer = await route.handle(input, context);
+      if (route.answer) response.status(route.status ?? 200).json(answer);
+      else response.status(204).end();
+    }
+
+    app[route.method](route.path, guard, readBody, respond);
+  }
+}

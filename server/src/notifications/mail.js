@@ -1,0 +1,23 @@
+import { schedule } from '../jobs/schedule.js';
+
+const FOOTER = 'Open the Arnika app for the details. Replies to this address are not read.';
+
+export const mailJob = {
+  kind: 'mail',
+  // About a day of attempts.
+  maxFailures: 34,
+  async run({ patientId, subject, text }, { database, mailer }) {
+    // Looked up late, so that nothing goes to an address that was changed meanwhile.
+    const { email } = await database.Patient.findByPk(patientId, { attributes: ['email'] });
+    if (email) await mailer.send({ to: email, subject, text });
+  },
+};
+
+export const mailPatients = (work, messages) =>
+  schedule(
+    work,
+    mailJob.kind,
+    messages.map(({ patientId, title, body }) => ({
+      payload: { patientId, subject: title, text: `${body}\n\n${FOOTER}\n` },
+    })),
+  );

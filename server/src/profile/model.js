@@ -1,0 +1,22 @@
+import { DataTypes } from 'sequelize';
+import { uuidKey } from '../database/columns.js';
+
+const { DATEONLY, JSONB, TEXT } = DataTypes;
+
+export const definePatientModel = (sequelize) =>
+  sequelize.define('Patient', {
+    id: uuidKey(),
+    identityId: TEXT,
+    firstName: TEXT,
+    lastName: TEXT,
+    nationalIdMasked: TEXT,
+    birthDate: DATEONLY,
+    street: TEXT,
+    city: TEXT,
+    postalCode: TEXT,
+    country: TEXT,
+    phone: TEXT,
+    email: TEXT,
+    identifiers: JSONB,
+    updatedAt: DataTypes.DATE,
+  });

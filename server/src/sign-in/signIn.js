@@ -1,0 +1,60 @@
+import { HOUR } from '@arnika/rules/time';
+import { Problem } from '../http/problem.js';
+import { presentPatient } from '../profile/shapes.js';
+import { endSessions, findSession, openSession, rotateSession } from './sessions.js';
+
+const PORTAL_ANSWER_STANDS = HOUR;
+
+async function verifyWithPortal({ portal, signInThrottle }, credentials) {
+  let verdict;
+  try {
+    await signInThrottle.count(credentials.login);
+    verdict = await portal.verify(credentials).catch((cause) => {
+      throw new Problem('unavailable', { cause });
+    });
+  } finally {
+    if (verdict?.refusal !== 'bad_credentials') await signInThrottle.forgive(credentials.login);
+  }
+  if (verdict.refusal) throw new Problem(verdict.refusal);
+  return verdict.identityId;
+}
+
+export async function signIn(context, credentials) {
+  const { database, clock } = context;
+  // Read first: a password changed while the portal answers must count as changed since sign-in.
+  const now = clock.now();
+  const identityId = await verifyWithPortal(context, credentials);
+
+  const patient = await database.Patient.findOne({ where: { identityId } });
+  if (!patient) throw new Problem('no_patient');
+  return { ...(await openSession(database, patient.id, now)), patient: presentPatient(patient) };
+}
+
+/** Returns when the portal last vouched for the session, or null if it no longer does. */
+async function recheckAccount(portal, session, now) {
+  try {
+    const account = await portal.findAccount(session.patient.identityId);
+    const isRevoked = !account || account.locked || account.passwordChangedAt > session.signedInAt;
+    return isRevoked ? null : now;
+  } catch (cause) {
+    if (now - session.portalCheckedAt <= PORTAL_ANSWER_STANDS) return session.portalCheckedAt;
+    throw new Problem('unavailable', { cause });
+  }
+}
+
+export async function renew({ database, portal, clock }, usedToken) {
+  const now = clock.now();
+  const session = await findSession(database, usedToken, now);
+  if (!session) throw new Problem('unauthenticated');
+
+  const portalCheckedAt = await recheckAccount(portal, session, now);
+  if (!portalCheckedAt) {
+    await endSessions(database, { id: session.id });
+    throw new Problem('unauthenticated');
+  }
+
+  const sessionId = session.id;
+  const tokens = await rotateSession(database, { sessionId, usedToken, portalCheckedAt, now });
+  if (!tokens) throw new Problem('unauthenticated');
+  return { ...tokens, patient: presentPatient(session.patient) };
+}

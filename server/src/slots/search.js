@@ -1,0 +1,35 @@
+import { statement } from '../database/statement.js';
+import { EARLIEST_FIRST, IS_OFFERED, LOCAL_DAY, wantedRow } from './availability.js';
+import { SLOT_COLUMNS, SLOT_JOINS } from './slotColumns.js';
+
+const earliestForEach = (searches) =>
+  statement(`
+    SELECT ${SLOT_COLUMNS} FROM ${searches}
+    CROSS JOIN LATERAL (SELECT * FROM slots slot WHERE ${IS_OFFERED} ${EARLIEST_FIRST} LIMIT 1) slot
+    ${SLOT_JOINS} ${EARLIEST_FIRST}`);
+
+export const EARLIEST_SLOT = earliestForEach(wantedRow());
+
+export const EARLIEST_OF_EACH_TYPE = earliestForEach(
+  `consultation_types each_type CROSS JOIN ${wantedRow({ typeId: 'each_type.id' })}`,
+);
+
+export const EARLIEST_IN_OTHER_CITIES = earliestForEach(
+  `(SELECT id FROM cities WHERE id <> $cityId) other CROSS JOIN ${wantedRow({ cityId: 'other.id' })}`,
+);
+
+// Patients who lost the same slot together each get another one, without waiting in line.
+export const LOCK_EARLIEST_UNLOCKED_SLOT = statement(`
+  SELECT slot.id FROM ${wantedRow()}, slots slot WHERE ${IS_OFFERED}
+  ${EARLIEST_FIRST} LIMIT 1 FOR NO KEY UPDATE OF slot SKIP LOCKED`);
+
+export const FREE_DAYS = statement(`
+  SELECT ${LOCAL_DAY} AS day, count(*)::int AS count
+  FROM ${wantedRow()}, slots slot WHERE ${IS_OFFERED} GROUP BY 1 ORDER BY 1`);
+
+// The wide range is for the index: it holds the whole day in every zone.
+export const SLOTS_OF_DAY = statement(`
+  SELECT ${SLOT_COLUMNS} FROM ${wantedRow()}, slots slot ${SLOT_JOINS}
+  WHERE ${IS_OFFERED} AND ${LOCAL_DAY} = $day::date
+    AND slot.start_at BETWEEN $day::date - 1 AND $day::date + 2
+  ${EARLIEST_FIRST}`);
