@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { radius, space, useColors } from '../../constants/theme';
+import { Across } from './Layout';
+import { Text } from './Text';
+
+export function Badge({ label, tone = 'accent' }) {
+  return (
+    <View style={[styles.badge, { backgroundColor: useColors()[`${tone}Tint`] }]}>
+      <Text kind="badge" tone={tone}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function Badges({ of }) {
+  return (
+    <Across wraps gap="small" style={styles.row}>
+      {of.filter(Boolean).map((badge) => (
+        <Badge key={badge.label} {...badge} />
+      ))}
+    </Across>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    borderRadius: radius.card,
+    paddingHorizontal: 10,
+    paddingVertical: space.tight,
+    maxWidth: '100%',
+  },
+  row: { marginTop: space.tight },
+});

@@ -1,0 +1,8 @@
+import { client } from './client';
+import { kept, paged } from './queries';
+
+export const notificationsQuery = kept(
+  paged(['notifications'], (cursor) => client.get('/notifications', { params: { cursor } })),
+);
+
+export const markNotificationRead = (id) => client.post(`/notifications/${id}/read`);

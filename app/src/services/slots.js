@@ -1,0 +1,31 @@
+import { MINUTE } from '@arnika/rules/time';
+import { client, itemsOf } from './client';
+
+// A search is `{cityId, typeId, appointmentId?}` with any of the filters.
+
+export const SLOTS = ['slots'];
+
+const searchQuery = (path, pick) => (search) => ({
+  queryKey: [...SLOTS, path, search],
+  queryFn: () =>
+    client.get(path, { params: { ...search, weekdays: search.weekdays?.join() } }).then(pick),
+  gcTime: MINUTE,
+});
+
+export const typesQuery = searchQuery('/consultation-types', itemsOf);
+export const earliestQuery = searchQuery('/slots/earliest', ({ slot }) => slot);
+export const elsewhereQuery = searchQuery('/slots/elsewhere', itemsOf);
+export const freeDaysQuery = searchQuery('/slots/days', itemsOf);
+export const slotsOfDayQuery = searchQuery('/slots', itemsOf);
+export const filterChoicesQuery = searchQuery('/slots/filters');
+
+export const citiesQuery = {
+  queryKey: ['cities'],
+  queryFn: () => client.get('/cities').then(itemsOf),
+  staleTime: 5 * MINUTE,
+};
+
+export const holdSlot = (slot, { cityId, typeId, appointmentId, ...filters }) =>
+  client.post(`/slots/${slot.id}/hold`, { appointmentId, orNext: filters });
+
+export const releaseSlot = (slotId) => client.delete(`/slots/${slotId}/hold`);
