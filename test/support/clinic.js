@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { createClock } from '@arnika/dev/clock';
 import { listen } from '@arnika/dev/listen';
 import { createPortalStandIn } from '@arnika/dev/portalStandIn';
 import { openDatabase } from '@arnika/server/database';
 import { createLogger } from '@arnika/server/logger';
 import { createBackOffice } from './backOffice.js';
-import { createClock } from './clock.js';
 import { createScratchDatabase } from './scratchDatabase.js';
 
 /** The real server on a database of its own, with a clock, portal and mailbox that a test controls. */

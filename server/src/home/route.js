@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { appointmentShape } from '../booking/shapes.js';
 import { listVisits } from '../booking/visits.js';
+import { anId } from '../http/answers.js';
 
 export const homeRoute = {
   method: 'get',
@@ -10,16 +11,23 @@ export const homeRoute = {
   answer: z.object({
     nextAppointment: appointmentShape.nullable(),
     unreadNotifications: z.int(),
+    latestNotificationId: anId.nullable().describe('When it changes, the phone syncs'),
     onlinePayment: z.boolean(),
   }),
   async handle({ patientId }, { database, clock, processor }) {
-    const [upcoming, unreadNotifications] = await Promise.all([
+    const [upcoming, unreadNotifications, latest] = await Promise.all([
       listVisits(database, patientId, { scope: 'upcoming', limit: 1 }, clock.now()),
       database.Notification.count({ where: { patientId, readAt: null } }),
+      database.Notification.findOne({
+        attributes: ['id'],
+        where: { patientId },
+        order: [['createdAt', 'DESC']],
+      }),
     ]);
     return {
       nextAppointment: upcoming.items[0] ?? null,
       unreadNotifications,
+      latestNotificationId: latest?.id ?? null,
       onlinePayment: Boolean(processor),
     };
   },

@@ -1,0 +1,41 @@
+import { cipher } from '@arnika/app/device/cipher';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { ask } from './dialog.js';
+import { display } from './display.js';
+import { biometrics, keychain } from './secrets.js';
+
+const network = {
+  watch(onChange) {
+    const stopping = new AbortController();
+    const report = () => onChange(navigator.onLine);
+    for (const event of ['online', 'offline'])
+      window.addEventListener(event, report, { signal: stopping.signal });
+    report();
+    return () => stopping.abort();
+  },
+};
+
+const calendar = {
+  async addEvent({ title, startDate, endDate, location }) {
+    await ask(
+      'calendar',
+      `${title}, ${startDate.toISOString()} to ${endDate.toISOString()}. ${location}`,
+      ['Close'],
+    );
+    return true;
+  },
+};
+
+const haptics = { confirm: async () => navigator.vibrate?.(30) };
+
+/** The phone's capabilities, as far as a browser can play them. Encryption and storage are real. */
+export const device = {
+  biometrics,
+  calendar,
+  cipher,
+  display,
+  haptics,
+  keychain,
+  network,
+  storage: AsyncStorage,
+};

@@ -1,0 +1,3 @@
+import { phone } from '@arnika/app/device';
+
+export const device = phone;
