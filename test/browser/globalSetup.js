@@ -1,0 +1,1 @@
+export { exportForBrowser as default } from '../support/exportBundles.js';

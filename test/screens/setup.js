@@ -1,0 +1,25 @@
+import { NOW } from '../support/dates.js';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+let complaints;
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date(NOW) });
+  complaints = [];
+  for (const level of ['error', 'warn'])
+    jest.spyOn(console, level).mockImplementation((...words) => complaints.push(words.join(' ')));
+});
+
+afterEach(() => {
+  expect(complaints).toEqual([]);
+});
