@@ -9,6 +9,7 @@ export const ERRORS = {
   slot_unavailable: [409, 'The slot is no longer available'],
   slot_booked: [409, 'The slot is booked: move or cancel its appointment first'],
   patient_changed: [409, 'The record belongs to another patient'],
+  already_cancelled: [409, 'A cancelled prescription stays cancelled'],
   too_large: [413, 'The request is too large'],
   too_many_upcoming: [422, 'The patient has the most upcoming visits allowed'],
   same_type_same_day: [422, 'The patient has a visit of this type on that day'],

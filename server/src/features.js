@@ -7,7 +7,10 @@ import { healthRoute } from './database/healthRoute.js';
 import { homeRoute } from './home/route.js';
 import { mailJob } from './notifications/mail.js';
 import { notificationRoutes } from './notifications/routes.js';
+import { expiryReminderJob } from './prescriptions/messages.js';
+import { prescriptionRoutes } from './prescriptions/routes.js';
 import { profileRoutes } from './profile/routes.js';
+import { resultRoutes } from './results/routes.js';
 import { signInRoutes } from './sign-in/routes.js';
 import { slotPublishingRoutes } from './slots/publishingRoutes.js';
 import { slotSearchRoutes } from './slots/searchRoutes.js';
@@ -18,6 +21,8 @@ export const routes = [
   slotSearchRoutes,
   holdRoutes,
   appointmentRoutes,
+  resultRoutes,
+  prescriptionRoutes,
   homeRoute,
   signInRoutes,
   watchRoutes,
@@ -30,4 +35,4 @@ export const routes = [
   healthRoute,
 ].flat();
 
-export const jobs = [mailJob, watchJob];
+export const jobs = [mailJob, watchJob, expiryReminderJob];

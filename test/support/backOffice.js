@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { after, MINUTE } from '@arnika/rules/time';
 import { createApiClient, ok } from './apiClient.js';
 import { actingAs } from './patientActions.js';
+import { LAB_RESULT, PRESCRIPTION } from './sampleRecords.js';
 
 export const withId = (record) => ({ id: randomUUID(), ...record });
 
@@ -105,8 +106,22 @@ export function createBackOffice({ url, clinicApiKey, accounts }) {
   const amendAtDesk = (visit, fields) =>
     api.patch(`/clinic/appointments/${visit.id}`, { actor: 'reception', ...fields });
 
+  /** A result or prescription. `revise` sends it again with some fields changed. */
+  async function addRecord(kind, patient, fields) {
+    const id = randomUUID();
+    const revise = (changes) =>
+      api.put(`/clinic/${kind}/${id}`, { patientId: patient.id, ...fields, ...changes });
+    await ok(revise());
+    return { id, revise };
+  }
+
   return {
     ...api,
+    addResult: (patient, fields) => addRecord('results', patient, { ...LAB_RESULT, ...fields }),
+    async addPrescription(patient, fields) {
+      const doctorId = fields?.doctorId ?? (await addDoctor()).id;
+      return addRecord('prescriptions', patient, { ...PRESCRIPTION, doctorId, ...fields });
+    },
     anyone: createApiClient(url),
     publish,
     publishAll,

@@ -24,6 +24,8 @@ export function actingAs(url, firstTokens) {
     patch,
     delete: call('delete'),
     list: async (path, query) => (await ok(get(path, query))).items,
+    /** The titles of their notifications, in the order of the alphabet. */
+    news: async () => (await ok(get('/notifications'))).items.map(({ title }) => title).sort(),
     earliest: async (search) => (await ok(get('/slots/earliest', search))).slot,
     hold: (slot, body) => post(`/slots/${slot.id}/hold`, body),
     book: (slot, body, headers) =>

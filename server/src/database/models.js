@@ -3,7 +3,9 @@ import { defineCatalogueModels } from '../catalogue/models.js';
 import { defineChangeModel } from '../changes/model.js';
 import { defineJobModel } from '../jobs/model.js';
 import { defineNotificationModel } from '../notifications/model.js';
+import { definePrescriptionModel } from '../prescriptions/model.js';
 import { definePatientModel } from '../profile/model.js';
+import { defineResultModels } from '../results/model.js';
 import { defineSessionModels } from '../sign-in/models.js';
 import { defineSlotModels } from '../slots/models.js';
 import { defineWatchModel } from '../watches/model.js';
@@ -16,6 +18,8 @@ const definitions = [
   defineSlotModels,
   defineBookingModels,
   defineWatchModel,
+  definePrescriptionModel,
+  defineResultModels,
   defineNotificationModel,
   defineChangeModel,
   defineJobModel,

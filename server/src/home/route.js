@@ -11,13 +11,15 @@ export const homeRoute = {
   answer: z.object({
     nextAppointment: appointmentShape.nullable(),
     unreadNotifications: z.int(),
+    newResults: z.int(),
     latestNotificationId: anId.nullable().describe('When it changes, the phone syncs'),
     onlinePayment: z.boolean(),
   }),
   async handle({ patientId }, { database, clock, processor }) {
-    const [upcoming, unreadNotifications, latest] = await Promise.all([
+    const [upcoming, unreadNotifications, newResults, latest] = await Promise.all([
       listVisits(database, patientId, { scope: 'upcoming', limit: 1 }, clock.now()),
       database.Notification.count({ where: { patientId, readAt: null } }),
+      database.Result.count({ where: { patientId, published: true, isRead: false } }),
       database.Notification.findOne({
         attributes: ['id'],
         where: { patientId },
@@ -27,6 +29,7 @@ export const homeRoute = {
     return {
       nextAppointment: upcoming.items[0] ?? null,
       unreadNotifications,
+      newResults,
       latestNotificationId: latest?.id ?? null,
       onlinePayment: Boolean(processor),
     };

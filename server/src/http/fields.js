@@ -5,6 +5,9 @@ import { z } from 'zod';
 
 const MAX_BATCH_ITEMS = 10_000;
 
+/** Marks a failed check as one that answers 413. */
+export const TOO_LARGE = { tooLarge: true };
+
 /** Turns a value into its tidy form; where `tidy` returns null, the value is refused. */
 export const tidied = (schema, tidy, message) =>
   schema.transform((value, context) => {
@@ -77,7 +80,7 @@ export const boundedList = (item, maxLength) =>
   z.preprocess((value, context) => {
     if (Array.isArray(value) && value.length > maxLength) {
       const message = `Must have at most ${maxLength} items`;
-      context.addIssue({ code: 'custom', message, params: { tooLarge: true } });
+      context.addIssue({ code: 'custom', message, params: TOO_LARGE });
     }
     return value;
   }, z.array(item).max(maxLength));

@@ -21,7 +21,8 @@ function validate(schema, request, part) {
 /**
  * A route is `{method, path, access, summary, handle}`, with a schema for each part of the request
  * that it reads. `answer` is the schema of what `handle` returns: without one the status is 204.
- * `errors` lists its own codes for the OpenAPI document.
+ * `errors` lists its own codes for the OpenAPI document. A route that answers anything else has its
+ * own `send(response, answer)`, and names the media types that it `produces`.
  */
 export function mountRoutes(app, routes, guards, context) {
   for (const route of routes) {
@@ -41,7 +42,8 @@ export function mountRoutes(app, routes, guards, context) {
       for (const part of parts) input[part] = validate(route[part], request, part);
 
       const answer = await route.handle(input, context);
-      if (route.answer) response.status(route.status ?? 200).json(answer);
+      if (route.send) await route.send(response, answer);
+      else if (route.answer) response.status(route.status ?? 200).json(answer);
       else response.status(204).end();
     }
 

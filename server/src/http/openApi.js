@@ -47,10 +47,12 @@ const NOTHING = z.object({});
 
 const asJson = (schema) => ({ content: { 'application/json': { schema } } });
 
-const describeSuccess = ({ answer, status = 200 }) =>
-  answer
-    ? { [status]: { description: 'Done', ...asJson(answer) } }
-    : { 204: { description: 'Done' } };
+function describeSuccess({ answer, produces, status = 200 }) {
+  const description = 'Done';
+  if (answer) return { [status]: { description, ...asJson(answer) } };
+  if (!produces) return { 204: { description } };
+  return { 200: { description, content: Object.fromEntries(produces.map((type) => [type, {}])) } };
+}
 
 function describeApi(routes, publicUrl) {
   const paths = {};

@@ -21,6 +21,15 @@ export const pageQuery = z.object({
 
 export const wholeList = (items) => ({ items, nextCursor: null });
 
+/** `rows` were read with one more than the limit, which tells whether another page follows. */
+export function pageOf(rows, size, { by, present }) {
+  const last = rows[size - 1];
+  return {
+    items: rows.slice(0, size).map(present),
+    nextCursor: rows.length > size ? encodeCursor(last[by], last.id) : null,
+  };
+}
+
 /** One page in the order of a time column. Rows added between pages shift nothing. */
 export async function findPage(model, page, { by, direction, where, present, ...options }) {
   const beyond = direction === 'ASC' ? Op.gt : Op.lt;
@@ -37,9 +46,5 @@ export async function findPage(model, page, { by, direction, where, present, ...
     ],
     limit: page.limit + 1,
   });
-  const last = rows[page.limit - 1];
-  return {
-    items: rows.slice(0, page.limit).map(present),
-    nextCursor: rows.length > page.limit ? encodeCursor(last[by], last.id) : null,
-  };
+  return pageOf(rows, page.limit, { by, present });
 }

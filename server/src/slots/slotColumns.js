@@ -1,3 +1,5 @@
+import { FACILITY_JSON } from '../catalogue/facilityJson.js';
+
 // A free `slot` in the API's shape, read in the same query that finds it.
 
 export const SLOT_JOINS = `
@@ -13,9 +15,7 @@ export const SLOT_COLUMNS = `
   coalesce(slot.price_minor, type.price_minor) AS "priceMinor", type.currency,
   json_build_object('id', doctor.id, 'displayName', doctor.display_name,
     'specialty', doctor.specialty) AS doctor,
-  json_build_object('id', facility.id, 'cityId', city.id, 'name', facility.name,
-    'timezone', facility.timezone, 'address', facility.address, 'phone', facility.phone,
-    'city', city) AS facility,
+  ${FACILITY_JSON} AS facility,
   json_build_object('id', type.id, 'specialty', type.specialty, 'mode', type.mode,
     'durationMin', type.duration_min, 'priceMinor', type.price_minor,
     'currency', type.currency) AS "consultationType"`;
