@@ -4,6 +4,9 @@ import { cities, facilities, rotas, types, ZONE } from './catalogue.js';
 import { clinicApiAt } from './clinicApi.js';
 import { idOf } from './ids.js';
 import { anna, lockedOut, occupantOf } from './patients.js';
+import { prescriptionsOn } from './prescriptions.js';
+import { readOldNews } from './readOldNews.js';
+import { resultsOn } from './results.js';
 import { scheduleFrom, slotsAt } from './schedule.js';
 
 // doctor, which of their types, days ago
@@ -19,6 +22,9 @@ const book = (clinic, patient, slot) =>
     slotId: slot.id,
     actor: 'reception',
   });
+
+const publishForAnna = (clinic, kind, record) =>
+  clinic.send('PUT', `${kind}/${record.id}`, { ...record, patientId: anna.id });
 
 // Nobody can book the past, so the server's clock goes back to the eve of each visit.
 async function publishPastVisits(clinic, today, clock) {
@@ -53,7 +59,15 @@ export async function publishDemoClinic(url, clock) {
   await clinic.publish('patients', [anna, lockedOut, ...booked.map(occupantOf)]);
   await clinic.publish('slots', slots);
 
-  if (isFirstRun) await publishPastVisits(clinic, today, clock);
+  for (const prescription of prescriptionsOn(today))
+    await publishForAnna(clinic, 'prescriptions', prescription);
+  if (isFirstRun) {
+    for (const result of await resultsOn(today)) {
+      await clock.at(after(result.takenAt, DAY), () => publishForAnna(clinic, 'results', result));
+    }
+    await readOldNews(url, after(clock.now(), -7 * DAY));
+    await publishPastVisits(clinic, today, clock);
+  }
 
   const fewAtOnce = pLimit(8);
   await Promise.all(booked.map((slot) => fewAtOnce(() => book(clinic, occupantOf(slot), slot))));

@@ -6,6 +6,9 @@ import { LaterSlotsScreen } from '../screens/booking/LaterSlotsScreen';
 import { TicketScreen } from '../screens/booking/TicketScreen';
 import { TypeScreen } from '../screens/booking/TypeScreen';
 import { InboxScreen } from '../screens/notifications/InboxScreen';
+import { OnePrescriptionScreen } from '../screens/prescriptions/OnePrescriptionScreen';
+import { ImagesScreen } from '../screens/results/ImagesScreen';
+import { OneResultScreen } from '../screens/results/OneResultScreen';
 import { VisitScreen } from '../screens/visits/VisitScreen';
 import { WatchesScreen } from '../screens/visits/WatchesScreen';
 import { ScreenStack } from './ScreenStack';
@@ -21,6 +24,9 @@ const SCREENS = {
   Ticket: TicketScreen,
   Visit: VisitScreen,
   Watches: WatchesScreen,
+  Result: OneResultScreen,
+  Images: ImagesScreen,
+  Prescription: OnePrescriptionScreen,
   Inbox: InboxScreen,
 };
 

@@ -2,9 +2,11 @@ import { useState } from 'react';
 import { createStore } from 'zustand';
 import { BrandCover } from '../components/common';
 import { useSessionState, useSetting } from '../hooks/useSession';
+import { PharmacyScreen } from '../screens/prescriptions/PharmacyScreen';
 import { EnrolmentScreen } from '../screens/session/EnrolmentScreen';
 import { SignInScreen } from '../screens/session/SignInScreen';
 import { PatientStack } from './PatientStack';
+import { ScreenStack } from './ScreenStack';
 
 // A locked app holds none of the patient's screens, only the place to come back to.
 function PatientSide({ status }) {
@@ -21,6 +23,7 @@ export function SessionGate() {
     <>
       {status === 'starting' && <BrandCover />}
       {(status === 'signedOut' || status === 'locked') && <SignInScreen />}
+      {status === 'pharmacy' && <ScreenStack screens={{ Pharmacy: PharmacyScreen }} />}
       <PatientSide key={useSetting('patientId')} status={status} />
     </>
   );

@@ -3,7 +3,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/common';
 import { useColors } from '../constants/theme';
 import { OverviewScreen } from '../screens/home/OverviewScreen';
+import { PrescriptionListScreen } from '../screens/prescriptions/PrescriptionListScreen';
 import { AccountScreen } from '../screens/profile/AccountScreen';
+import { ResultListScreen } from '../screens/results/ResultListScreen';
 import { VisitsScreen } from '../screens/visits/VisitsScreen';
 
 const Tab = createBottomTabNavigator();
@@ -11,6 +13,8 @@ const Tab = createBottomTabNavigator();
 const TABS = [
   { name: 'Home', icon: 'home', screen: OverviewScreen },
   { name: 'Visits', icon: 'calendar', screen: VisitsScreen },
+  { name: 'Results', icon: 'document-text', screen: ResultListScreen },
+  { name: 'Prescriptions', icon: 'qr-code', screen: PrescriptionListScreen },
   { name: 'Profile', icon: 'person', screen: AccountScreen },
 ];
 

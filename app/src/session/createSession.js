@@ -7,6 +7,7 @@ import { createCredential } from './credential';
 import { createEnrolment } from './enrolment';
 import { createIdleClock } from './idleClock';
 import { createQueryClient } from './keptQueries';
+import { createSavedFiles } from './savedFiles';
 import { createSettings } from './settings';
 import { createVault } from './vault';
 
@@ -18,6 +19,7 @@ export function createSession(device) {
   const store = createStore(() => ({ status: 'starting', reason: null }));
   const settings = createSettings(device.storage);
   const vault = createVault(device);
+  const savedFiles = createSavedFiles(device.files, vault);
   const queryClient = createQueryClient(vault);
   const connection = createConnection(device.network);
   const enrolment = createEnrolment(device, settings);
@@ -34,12 +36,18 @@ export function createSession(device) {
     store.setState({ status, reason });
     credential.drop();
     queryClient.clear();
+    // A copy that cannot be deleted now goes at the next lock or launch.
+    device.viewer.clear().catch(() => {});
   }
 
   function forgetPatient(reason) {
     leave('signedOut', reason);
     // Each goes ahead even if another fails. Whatever is left, the next launch clears.
-    return Promise.allSettled([vault.erase(), enrolment.withdraw(), settings.erase()]);
+    return Promise.allSettled([
+      vault.erase().finally(() => savedFiles.removeWhere(() => true)),
+      enrolment.withdraw(),
+      settings.erase(),
+    ]);
   }
 
   // A reinstall leaves secrets with no settings, and a restore a cache with no key.
@@ -54,6 +62,7 @@ export function createSession(device) {
     store,
     settings,
     vault,
+    savedFiles,
     queryClient,
     connection,
     idleClock,

@@ -11,6 +11,8 @@ const DEFAULTS = {
   wasOfferedEnrolment: false,
   cityId: null,
   syncedAt: null,
+  // The version of each result, by id, that was read while the server could not be told.
+  unsentReads: {},
 };
 
 export function createSettings(storage) {

@@ -1,11 +1,15 @@
 import { homeQuery } from '../services/home';
 import { notificationsQuery } from '../services/notifications';
+import { pastPrescriptionsQuery, toCollectQuery } from '../services/prescriptions';
 import { profileQuery } from '../services/profile';
+import { resultsQuery } from '../services/results';
 import { pastVisitsQuery, upcomingVisitsQuery } from '../services/visits';
 import { watchesQuery } from '../services/watches';
+import { saveResults, sendReads } from './syncResults';
 
 // A kept query that is named here is on the phone even if its screen was never opened.
-const SYNCED = [
+const SMALL_QUERIES = [
+  toCollectQuery,
   homeQuery,
   profileQuery,
   upcomingVisitsQuery,
@@ -14,14 +18,20 @@ const SYNCED = [
   notificationsQuery,
 ];
 
-/** Brings the phone's copy up to date. If it fails, screens keep what they have and the next one retries. */
-export async function sync({ queryClient, settings }) {
+/** Brings the phone's copy up to date. If it fails, screens keep what they have. */
+export async function sync(session) {
+  const { queryClient, settings } = session;
+  const startedAt = Date.now();
   const refresh = (query) =>
     queryClient[query.getNextPageParam ? 'fetchInfiniteQuery' : 'fetchQuery']({
       ...query,
       staleTime: 0,
     });
 
-  await Promise.all(SYNCED.map(refresh));
-  await settings.set({ syncedAt: Date.now() });
+  await sendReads(session);
+  await Promise.all(SMALL_QUERIES.map(refresh));
+  // The long lists come second: with no signal, nothing is gained by decrypting them.
+  const [summaries] = await Promise.all([resultsQuery, pastPrescriptionsQuery].map(refresh));
+  await saveResults(session, summaries);
+  if (settings.get().patientId) await settings.set({ syncedAt: startedAt });
 }

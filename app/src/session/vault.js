@@ -81,6 +81,17 @@ export function createVault({ storage, keychain, cipher }) {
         await removeUnder(prefixOf(name), keys);
       }),
 
+    /** The stored length of each entry whose name starts with `prefix`, by name. */
+    lengthsUnder: (prefix) =>
+      inTurn(async () => {
+        const lengths = new Map();
+        for (const key of await keysUnder(THIS_FORMAT + prefix)) {
+          const name = key.slice(THIS_FORMAT.length, key.lastIndexOf('#'));
+          lengths.set(name, (lengths.get(name) ?? 0) + (await storage.getItem(key)).length);
+        }
+        return lengths;
+      }),
+
     remove,
     change,
     unseal: (bytes, label) => box.open(bytes, label),

@@ -1,7 +1,9 @@
 import { cipher } from '@arnika/app/device/cipher';
+import { clipboard } from '@arnika/app/device/clipboard';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { ask } from './dialog.js';
 import { display } from './display.js';
+import { files, viewer } from './files.js';
 import { biometrics, keychain } from './secrets.js';
 
 const network = {
@@ -33,7 +35,10 @@ export const device = {
   biometrics,
   calendar,
   cipher,
+  clipboard,
   display,
+  files,
+  viewer,
   haptics,
   keychain,
   network,

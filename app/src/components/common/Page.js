@@ -56,7 +56,7 @@ export function Page({ queries = [], children, ...props }) {
 }
 
 /** A `Page` for a long list. A row that is a string is a heading. */
-export function ListPage({ queries, rows, renderRow, header, footer, empty }) {
+export function ListPage({ queries, rows, renderRow, header, footer, empty, onEndReached }) {
   const { notice, scrolling } = useRefreshing(queries);
   const [{ hasNextPage, isFetching, fetchNextPage }] = queries;
 
@@ -84,7 +84,7 @@ export function ListPage({ queries, rows, renderRow, header, footer, empty }) {
       }
       ListEmptyComponent={empty}
       ListFooterComponent={footer}
-      onEndReached={() => hasNextPage && !isFetching && fetchNextPage()}
+      onEndReached={onEndReached ?? (() => hasNextPage && !isFetching && fetchNextPage())}
       windowSize={5}
     />
   );

@@ -24,6 +24,7 @@ export { Foot, Screen } from './Screen';
 export { SearchField } from './SearchField';
 export { Select } from './Select';
 export { Sheet } from './Sheet';
+export { Stepper, SWIPE_DISTANCE } from './Stepper';
 export { SectionTitle, Text } from './Text';
 export { TitleBar, TopBand } from './TitleBar';
 export { Toggle } from './Toggle';

@@ -1,5 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
+import { useHome } from '../../hooks/useHome';
+import { useToCollect } from '../../hooks/usePrescriptions';
 import { useIsOffline } from '../../hooks/useSession';
 import { useStartBooking } from '../../hooks/useSlots';
 import { Across, Card, Disc, Down, Text } from '../common';
@@ -28,7 +31,11 @@ function QuickAction({ icon, label, detail, disabled, onPress }) {
 }
 
 export function QuickActions() {
+  const navigation = useNavigation();
   const isOffline = useIsOffline();
+  const newResults = useHome().data?.newResults;
+  const toCollect = useToCollect().data?.length;
+
   return (
     <Across wraps gap="small" style={styles.actions}>
       <QuickAction
@@ -37,6 +44,18 @@ export function QuickActions() {
         detail={isOffline ? 'Needs signal' : 'Earliest slot'}
         disabled={isOffline}
         onPress={useStartBooking()}
+      />
+      <QuickAction
+        icon="document-text"
+        label="Results"
+        detail={newResults ? `${newResults} new` : 'Lab and scans'}
+        onPress={() => navigation.navigate('Results')}
+      />
+      <QuickAction
+        icon="qr-code"
+        label="Prescriptions"
+        detail={toCollect ? `${toCollect} to collect` : 'QR codes'}
+        onPress={() => navigation.navigate('Prescriptions')}
       />
     </Across>
   );
