@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createPortal } from './src/adapters/portal.js';
+import { loadProcessor } from './src/adapters/processor.js';
 import { createSmtpMailer } from './src/adapters/smtpMailer.js';
 import { createServer } from './src/createServer.js';
 import { openDatabase } from './src/database/openDatabase.js';
@@ -14,6 +15,11 @@ function stopWith(message) {
 const { settings, complaints } = readSettings(process.env);
 if (complaints) stopWith(complaints.join('\n'));
 
+const processor =
+  settings.paymentModule &&
+  (await loadProcessor(settings.paymentModule).catch((error) =>
+    stopWith(`PAYMENT_MODULE: ${error.message}`),
+  ));
 const logger = createLogger();
 const database = await openDatabase(settings.databaseUrl).catch((error) =>
   stopWith(`DATABASE_URL: the database could not be opened (${error.message || error.name})`),
@@ -22,6 +28,7 @@ const { app, sweep } = createServer({
   database,
   logger,
   settings,
+  processor,
   portal: createPortal(settings.portal),
   mailer: createSmtpMailer(settings.mail),
   clock: { now: () => new Date() },

@@ -14,6 +14,7 @@ export async function listen({ port = 0, host = '127.0.0.1', publicHost = host }
     ...parts,
     settings: { ...parts.settings, publicUrl: url },
   });
+  if (parts.processor) front.use(parts.processor.pagesAt(url));
   front.use(cors({ origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/, maxAge: 600 }), app);
 
   async function stop() {

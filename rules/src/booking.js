@@ -4,6 +4,7 @@ export const LEAD_TIME = 2 * HOUR;
 export const SEARCH_WINDOW = 90 * DAY;
 export const HOLD_TIME = 10 * MINUTE;
 export const SET_ASIDE_TIME = 2 * MINUTE;
+export const PAYMENT_TIME = 30 * MINUTE;
 export const CHANGE_CUTOFF = 24 * HOUR;
 export const MAX_UPCOMING_VISITS = 5;
 

@@ -1,3 +1,4 @@
+import countries from 'country-list';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { postcodeValidator, postcodeValidatorExistsForCountry } from 'postcode-validator';
 
@@ -6,6 +7,7 @@ import { postcodeValidator, postcodeValidatorExistsForCountry } from 'postcode-v
 export const CONTACT_ADVICE = {
   phone: 'Enter a phone number with its country code, such as +48 600 100 200',
   email: 'Enter an e-mail address such as name@example.com',
+  country: 'Must be a two-letter country code such as PL',
   postalCode: 'This is not a postal code of that country',
 };
 
@@ -38,3 +40,54 @@ export function tidyPostalCode(text, country) {
   );
   return [typed, bare, ...separated].find((code) => postcodeValidator(code, country)) ?? null;
 }
+
+function tidyCountry(text) {
+  const code = text.trim().toUpperCase();
+  return code.length === 2 && countries.getName(code) ? code : null;
+}
+
+const tidyLine = (text) => text.trim().replace(/\s+/g, ' ');
+
+// The country comes first, since the postal code and the phone are read by it.
+const TIDIERS = {
+  country: tidyCountry,
+  street: tidyLine,
+  city: tidyLine,
+  postalCode: tidyPostalCode,
+  phone: tidyPhone,
+  email: tidyEmail,
+};
+
+export const CONTACT_LENGTHS = {
+  street: 200,
+  city: 100,
+  postalCode: 20,
+  country: 10,
+  phone: 40,
+  email: 300,
+};
+
+/** Tidies the contact fields that `typed` has. Returns them, and a complaint for each that is wrong. */
+export function tidyContact(typed, storedCountry) {
+  const [tidy, complaints] = [{}, {}];
+  for (const [field, tidier] of Object.entries(TIDIERS)) {
+    if (typed[field] === undefined) continue;
+    const isBlank = !typed[field]?.trim();
+    tidy[field] = isBlank
+      ? null
+      : tidier(typed[field], 'country' in tidy ? tidy.country : storedCountry);
+    if (!isBlank && tidy[field] === null) complaints[field] = CONTACT_ADVICE[field];
+  }
+  return { tidy, complaints };
+}
+
+/** The same for a patient's own edits: a new country rechecks the postal code, and phone and e-mail cannot go. */
+export function tidyContactEdits(typed, stored) {
+  const recheck = typed.country !== undefined && { postalCode: stored.postalCode };
+  const { tidy, complaints } = tidyContact({ ...recheck, ...typed }, stored.country);
+  for (const field of ['phone', 'email'])
+    if (tidy[field] === null) complaints[field] = CONTACT_ADVICE[field];
+  return { tidy, complaints };
+}
+
+export const { getCode: countryCodeOf, getName: countryNameOf, getNames: countryNames } = countries;

@@ -14,3 +14,11 @@ export function formatMoney(amountMinor, currency) {
   const minimumFractionDigits = Number.isInteger(amount) ? 0 : maximumFractionDigits;
   return formatterOf(currency, { minimumFractionDigits }).format(amount);
 }
+
+/** What the clinic holds for a visit and is not returning. */
+export const keptOf = ({ paidMinor, refundDueMinor }) => paidMinor - refundDueMinor;
+
+export const dueOf = (visit) =>
+  visit.status !== 'cancelled' && ['unpaid', 'pending'].includes(visit.paymentStatus)
+    ? visit.priceMinor - keptOf(visit)
+    : 0;

@@ -4,11 +4,17 @@ import { receptionRoutes } from './booking/receptionRoutes.js';
 import { catalogueRoutes } from './catalogue/routes.js';
 import { changeRoutes } from './changes/routes.js';
 import { healthRoute } from './database/healthRoute.js';
+import { deletionRoutes } from './deletion/routes.js';
 import { homeRoute } from './home/route.js';
 import { mailJob } from './notifications/mail.js';
 import { notificationRoutes } from './notifications/routes.js';
+import { paymentJob } from './payments/checkout.js';
+import { deadlineJob } from './payments/deadline.js';
+import { refundJob } from './payments/refund.js';
+import { paymentRoutes } from './payments/routes.js';
 import { expiryReminderJob } from './prescriptions/messages.js';
 import { prescriptionRoutes } from './prescriptions/routes.js';
+import { emailLinkJob } from './profile/emailLink.js';
 import { profileRoutes } from './profile/routes.js';
 import { resultRoutes } from './results/routes.js';
 import { signInRoutes } from './sign-in/routes.js';
@@ -26,6 +32,8 @@ export const routes = [
   homeRoute,
   signInRoutes,
   watchRoutes,
+  paymentRoutes,
+  deletionRoutes,
   notificationRoutes,
   profileRoutes,
   catalogueRoutes,
@@ -35,4 +43,12 @@ export const routes = [
   healthRoute,
 ].flat();
 
-export const jobs = [mailJob, watchJob, expiryReminderJob];
+export const jobs = [
+  mailJob,
+  emailLinkJob,
+  watchJob,
+  expiryReminderJob,
+  paymentJob,
+  refundJob,
+  deadlineJob,
+];

@@ -26,6 +26,7 @@ const environment = z.object({
   CLINIC_TIMEZONE: timezone,
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.org'),
   MAIL_FROM: z.string().includes('@', 'must be an e-mail address'),
+  PAYMENT_MODULE: z.string().optional(),
   RATE_LIMIT_PER_MINUTE: wholeNumber(1, 1e9).default(600),
 });
 
@@ -47,6 +48,7 @@ export function readSettings(variables) {
       mail: { url: data.SMTP_URL, from: data.MAIL_FROM, requireTLS: !isLoopback(data.SMTP_URL) },
       clinicApiKey: data.CLINIC_API_KEY,
       clinicTimezone: data.CLINIC_TIMEZONE,
+      paymentModule: data.PAYMENT_MODULE,
       rateLimitPerMinute: data.RATE_LIMIT_PER_MINUTE,
     },
   };

@@ -16,7 +16,7 @@ function assertDocumented(method, path, { status, type, body }) {
     const documented = [...COMMON_CODES, ...(route.errors ?? [])];
     assert.ok(documented.includes(body.code), `${method} ${path} answered ${body.code}`);
   } else {
-    assert.deepEqual(body, route.answer.parse(body));
+    assert.deepEqual(body, (status === 202 ? route.accepted : route.answer).parse(body));
   }
 }
 

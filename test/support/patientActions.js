@@ -32,6 +32,7 @@ export function actingAs(url, firstTokens) {
       post('/appointments', { slotId: slot.id, payAtVisit: true, ...body }, headers),
     move: (visit, slot, body) => patch(`/appointments/${visit.id}`, { slotId: slot.id, ...body }),
     cancel: (visit) => post(`/appointments/${visit.id}/cancel`, { reason: 'I feel better' }),
+    startPayment: (visit) => post(`/appointments/${visit.id}/payments`),
     reread: (visit) => ok(get(`/appointments/${visit.id}`)),
   };
 }

@@ -6,6 +6,7 @@ import { withPatientLocked } from '../profile/withPatientLocked.js';
 import { bookVisit } from './book.js';
 import { cancelVisit } from './cancel.js';
 import { moveVisit } from './move.js';
+import { moveRoute } from './moveRoute.js';
 import {
   appointmentShape,
   BOOKING_ERRORS,
@@ -26,7 +27,7 @@ const chosenSlot = z.object({
 const changeOwnVisit = (change) => (input, context) =>
   withPatientLocked(context, input.patientId, async (work) => {
     const visit = await findOwnVisit(work, input.patientId, input.params.id);
-    return presentVisit(await change(work, visit, input.body));
+    return change(work, visit, input.body);
   });
 
 export const appointmentRoutes = [
@@ -68,17 +69,16 @@ export const appointmentRoutes = [
     handle: ({ patientId, params }, context) =>
       findOwnVisit(context, patientId, params.id).then(presentVisit),
   },
-  {
+  moveRoute({
     method: 'patch',
     path: '/appointments/:id',
     access: 'patient',
     summary: 'Move a visit to another slot',
     params: idInPath,
     body: chosenSlot,
-    answer: appointmentShape,
     errors: MOVE_ERRORS,
-    handle: changeOwnVisit(moveVisit),
-  },
+    move: changeOwnVisit(moveVisit),
+  }),
   {
     method: 'post',
     path: '/appointments/:id/cancel',
@@ -88,6 +88,6 @@ export const appointmentRoutes = [
     body: z.object({ reason: text(500) }),
     answer: appointmentShape,
     errors: CHANGE_ERRORS,
-    handle: changeOwnVisit(cancelVisit),
+    handle: (input, context) => changeOwnVisit(cancelVisit)(input, context).then(presentVisit),
   },
 ];

@@ -1,10 +1,11 @@
 import { recordChange } from '../changes/feed.js';
+import { saveAndBalance } from '../payments/balance.js';
 import { wakeWatches } from '../watches/alerts.js';
 import { tellOfCancellation } from './messages.js';
 import { presentVisit } from './shapes.js';
-import { requireChangeable, updateVisit } from './visits.js';
+import { requireChangeable } from './visits.js';
 
-export async function cancelVisit(work, visit, { reason, actor }) {
+export async function cancelVisit(work, visit, { reason, actor, tell = tellOfCancellation }) {
   if (visit.status === 'cancelled') return visit;
   requireChangeable(visit, work.now, actor);
 
@@ -16,10 +17,13 @@ export async function cancelVisit(work, visit, { reason, actor }) {
   await database.Claim.destroy({ where: { slotId: visit.slotId }, transaction });
   await database.Claim.scope('holds').destroy(ofThisVisit);
   await database.Watch.destroy(ofThisVisit);
-  const cancelled = await updateVisit(work, visit, { status: 'cancelled', cancelReason: reason });
+  const cancelled = await saveAndBalance(work, visit, {
+    status: 'cancelled',
+    cancelReason: reason,
+  });
 
   await wakeWatches(work, [visit]);
   await recordChange(work, 'appointment.cancelled', presentVisit(cancelled));
-  if (actor === 'reception') await tellOfCancellation(work, cancelled);
+  if (actor === 'reception') await tell(work, cancelled);
   return cancelled;
 }

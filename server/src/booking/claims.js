@@ -36,6 +36,7 @@ function refusalOf(slot, { actor, moving, shown, priceMinor }) {
   const isPatient = actor !== 'reception';
   if (!slot) return 'slot_unavailable';
   if (moving && moving.consultationTypeId !== slot.consultationTypeId) return 'different_type';
+  if (moving?.paidMinor > 0 && moving.currency !== slot.currency) return 'price_changed';
   if (!slot.isFree || (isPatient && !slot.givesNotice)) return 'slot_unavailable';
   if (shown && !isAsShown(slot, shown)) return 'slot_unavailable';
   if (isPatient && !moving && slot.upcomingCount >= MAX_UPCOMING_VISITS) return 'too_many_upcoming';
@@ -67,14 +68,16 @@ const CLAIM = statement(`
     DELETE FROM claims WHERE slot_id = ANY (ARRAY(
       SELECT claim.slot_id FROM ${wantedRow()}, slot, claims claim
       WHERE claim.held_until IS NOT NULL AND ${CLAIM_OVERLAPS_SLOT} AND NOT ${CLAIM_STANDS}
+        AND (claim.payment_id IS NULL OR claim.held_until <= $now)
       UNION ALL SELECT slot_id FROM claims
-      WHERE $heldUntil::timestamptz IS NOT NULL AND held_until IS NOT NULL AND patient_id = $patientId
+      WHERE $heldUntil::timestamptz IS NOT NULL AND $paymentId::uuid IS NULL
+        AND held_until IS NOT NULL AND payment_id IS NULL AND patient_id = $patientId
       UNION ALL SELECT slot_id FROM claims
       WHERE $heldUntil IS NULL AND held_until IS NULL AND appointment_id = $appointmentId))
     RETURNING slot_id
   )
-  INSERT INTO claims (slot_id, doctor_id, during, patient_id, appointment_id, held_until)
-  SELECT id, doctor_id, tstzrange(start_at, end_at), $patientId, $appointmentId, $heldUntil
+  INSERT INTO claims (slot_id, doctor_id, during, patient_id, appointment_id, held_until, payment_id)
+  SELECT id, doctor_id, tstzrange(start_at, end_at), $patientId, $appointmentId, $heldUntil, $paymentId
   FROM slot WHERE (SELECT count(*) FROM cleared) >= 0
   ON CONFLICT DO NOTHING RETURNING slot_id`);
 

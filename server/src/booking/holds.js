@@ -1,6 +1,7 @@
 import { HOLD_TIME, SET_ASIDE_TIME } from '@arnika/rules/booking';
 import { after, SECOND } from '@arnika/rules/time';
 import pRetry from 'p-retry';
+import { Op } from 'sequelize';
 import { Problem } from '../http/problem.js';
 import { withPatientLocked } from '../profile/withPatientLocked.js';
 import { LOCK_EARLIEST_UNLOCKED_SLOT } from '../slots/search.js';
@@ -10,16 +11,27 @@ import { findOwnVisit, requireChangeable } from './visits.js';
 
 const isLostSlot = (error) => error.code === 'slot_unavailable';
 
+const findProtection = ({ database, transaction, now }, slotId, visit) =>
+  database.Claim.findOne({
+    where: { slotId, paymentId: visit.pendingPaymentId, heldUntil: { [Op.gt]: now } },
+    transaction,
+  });
+
 async function hold(work, { slotId, appointmentId }, duration) {
   const moving = appointmentId && (await findOwnVisit(work, work.patient.id, appointmentId));
   if (moving) requireChangeable(moving, work.now);
 
   const slot = await requireBookable(work, { slotId, moving });
-  if (!moving) requireWayToPay(slot);
+  if (!moving) requireWayToPay(work, slot);
 
-  const heldUntil = after(work.now, duration);
-  await claimSlot(work, { slotId, appointmentId, heldUntil });
-  return { slot: { ...slot, state: 'held' }, heldUntil, expiresIn: duration / SECOND };
+  const protection = moving?.pendingPaymentId && (await findProtection(work, slotId, moving));
+  const heldUntil = protection?.heldUntil ?? after(work.now, duration);
+  if (!protection) await claimSlot(work, { slotId, appointmentId, heldUntil });
+  return {
+    slot: { ...slot, state: 'held' },
+    heldUntil,
+    expiresIn: Math.floor((heldUntil - work.now) / SECOND),
+  };
 }
 
 async function setNextAside(context, patientId, { slotId, appointmentId, orNext }) {

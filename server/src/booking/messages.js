@@ -1,6 +1,6 @@
 import { inWords, notifyAndMail } from '../notifications/notify.js';
 
-const whenOf = (visit) => inWords(visit.startAt, visit.facility.timezone);
+export const whenOf = (visit) => inWords(visit.startAt, visit.facility.timezone);
 
 const tell = (work, visit, title, body) =>
   notifyAndMail(work, [
@@ -13,6 +13,14 @@ export const tellOfMove = (work, before, moved) =>
     moved,
     'The clinic moved your visit',
     `Your visit of ${whenOf(before)} is now on ${whenOf(moved)}. Please check its doctor and address.`,
+  );
+
+export const tellOfExpiry = (work, visit) =>
+  tell(
+    work,
+    visit,
+    'Your booking was cancelled',
+    `Your visit on ${whenOf(visit)} was not paid in time. You can book again.`,
   );
 
 export const tellOfCancellation = (work, visit) =>

@@ -17,6 +17,11 @@ export function defineBookingModels(sequelize) {
     status: TEXT,
     paymentStatus: TEXT,
     paidMinor: INTEGER,
+    deskMinor: INTEGER,
+    refundDueMinor: INTEGER,
+    isWaived: BOOLEAN,
+    payBy: DATE,
+    pendingPaymentId: UUID,
     payAtVisit: BOOLEAN,
     callbackPhone: TEXT,
     cancelReason: TEXT,
@@ -33,7 +38,8 @@ export function defineBookingModels(sequelize) {
       patientId: UUID,
       appointmentId: UUID,
       heldUntil: DATE,
+      paymentId: UUID,
     },
-    { scopes: { holds: { where: { heldUntil: { [Op.not]: null } } } } },
+    { scopes: { holds: { where: { heldUntil: { [Op.not]: null }, paymentId: null } } } },
   );
 }

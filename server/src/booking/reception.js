@@ -1,4 +1,6 @@
+import { keptOf } from '@arnika/rules/money';
 import { orNotFound, Problem } from '../http/problem.js';
+import { saveAndBalance } from '../payments/balance.js';
 import { withPatientLocked } from '../profile/withPatientLocked.js';
 import { bookVisit } from './book.js';
 import { cancelVisit } from './cancel.js';
@@ -8,7 +10,7 @@ import { findVisit, updateVisit } from './visits.js';
 export const bookOrMove = (context, request) =>
   withPatientLocked(context, request.patientId, async (work) => {
     const visit = await findVisit(work, { id: request.id });
-    if (!visit) return bookVisit(work, request);
+    if (!visit) return { visit: await bookVisit(work, request) };
     if (visit.patientId !== request.patientId) throw new Problem('patient_changed');
     return moveVisit(work, visit, request);
   });
@@ -26,8 +28,10 @@ async function closeVisit(work, visit, status) {
 function settleAtDesk(work, visit, paymentStatus) {
   if (visit.paymentStatus === paymentStatus) return visit;
   if (visit.status === 'cancelled') throw new Problem('not_active');
-  const paidMinor = paymentStatus === 'paid' ? visit.priceMinor : 0;
-  return updateVisit(work, visit, { paymentStatus, paidMinor });
+  if (paymentStatus === 'not_required') return saveAndBalance(work, visit, { isWaived: true });
+
+  const deskMinor = visit.deskMinor + Math.max(visit.priceMinor - keptOf(visit), 0);
+  return saveAndBalance(work, visit, { isWaived: false, deskMinor });
 }
 
 export async function amendVisit(context, id, { status, paymentStatus, ...request }) {

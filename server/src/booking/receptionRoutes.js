@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { id, idInPath, optional, text } from '../http/fields.js';
+import { moveRoute } from './moveRoute.js';
 import { amendVisit, bookOrMove } from './reception.js';
 import { appointmentShape, CHANGE_ERRORS, MOVE_ERRORS, presentVisit } from './shapes.js';
 
@@ -15,15 +16,14 @@ const ON_ONE_VISIT = {
 };
 
 export const receptionRoutes = [
-  {
+  moveRoute({
     ...ON_ONE_VISIT,
     method: 'put',
     summary: 'Book a visit under this id, or move it',
     body: z.object({ patientId: id, slotId: id, actor, callbackPhone: optional(text(40)) }),
     errors: [...MOVE_ERRORS, 'patient_changed'],
-    handle: ({ params, body }, context) =>
-      bookOrMove(context, { ...body, id: params.id }).then(presentVisit),
-  },
+    move: ({ params, body }, context) => bookOrMove(context, { ...body, id: params.id }),
+  }),
   {
     ...ON_ONE_VISIT,
     method: 'patch',

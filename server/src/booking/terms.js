@@ -3,8 +3,11 @@ import { CONTACT_ADVICE, tidyPhone } from '@arnika/rules/contact';
 import { Problem, refuseFields } from '../http/problem.js';
 
 /** A telephone consultation is paid in advance, which only reception can waive. */
-export function requireWayToPay(slot, actor) {
-  if (isTelephone(slot.consultationType) && slot.priceMinor > 0 && actor !== 'reception') {
+export const needsPrepayment = (slot, actor) =>
+  isTelephone(slot.consultationType) && slot.priceMinor > 0 && actor !== 'reception';
+
+export function requireWayToPay({ canPayOnline }, slot, { actor, payAtVisit } = {}) {
+  if (needsPrepayment(slot, actor) && (payAtVisit || !canPayOnline)) {
     throw new Problem('prepayment_required');
   }
 }
@@ -16,9 +19,4 @@ export function numberToRing(slot, patient, typed) {
   if (typed && !phone) refuseFields([['callbackPhone', CONTACT_ADVICE.phone]]);
   if (!phone) throw new Problem('phone_required');
   return phone;
-}
-
-export function paymentStatusOf({ priceMinor, paidMinor }) {
-  if (priceMinor === 0 && paidMinor === 0) return 'not_required';
-  return paidMinor >= priceMinor ? 'paid' : 'unpaid';
 }

@@ -2,11 +2,16 @@ import { Op } from 'sequelize';
 import { statement } from '../database/statement.js';
 
 const RECORD = statement(`
-  INSERT INTO changes (type, target_id, at, data) VALUES ($type, $targetId, $now, $data)`);
+  INSERT INTO changes (type, target_id, patient_id, at, data)
+  VALUES ($type, $targetId, $patientId, $now, $data)`);
 
 /** Tells the clinic's systems of a change. `record` is the changed record as the API shows it. */
-export const recordChange = ({ database, transaction, now }, type, record) =>
-  database.run(RECORD, { type, targetId: record.id, now, data: record }, transaction);
+export const recordChange = ({ database, transaction, now, patient }, type, record) =>
+  database.run(
+    RECORD,
+    { type, targetId: record.id, patientId: patient.id, now, data: record },
+    transaction,
+  );
 
 const TAKE_TURN = statement("SELECT pg_advisory_xact_lock(hashtext('changes'))");
 

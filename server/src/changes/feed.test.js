@@ -34,7 +34,11 @@ test("the feed tells a visit's story in order, a page at a time", async () => {
 test('a change that was written first and committed last is not missed', async () => {
   const { database } = clinic;
   const write = (id, transaction) =>
-    recordChange({ database, transaction, now: clinic.clock.now() }, 'appointment.booked', { id });
+    recordChange(
+      { database, transaction, now: clinic.clock.now(), patient: { id } },
+      'appointment.booked',
+      { id },
+    );
   const [slow, quick] = [randomUUID(), randomUUID()];
 
   const seenMeanwhile = await database.transact(async (transaction) => {

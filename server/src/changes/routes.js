@@ -6,7 +6,15 @@ import { readChanges } from './feed.js';
 
 const changeShape = named('Change', {
   id: anId,
-  type: z.enum(['appointment.booked', 'appointment.rescheduled', 'appointment.cancelled']),
+  type: z.enum([
+    'appointment.booked',
+    'appointment.rescheduled',
+    'appointment.cancelled',
+    'payment.succeeded',
+    'payment.refunded',
+    'patient.contact_changed',
+    'deletion.requested',
+  ]),
   targetId: anId,
   at: anInstant,
   data: z.record(z.string(), z.unknown()).describe('The record as it was after the change'),

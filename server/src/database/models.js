@@ -1,8 +1,10 @@
 import { defineBookingModels } from '../booking/models.js';
 import { defineCatalogueModels } from '../catalogue/models.js';
 import { defineChangeModel } from '../changes/model.js';
+import { defineDeletionModel } from '../deletion/model.js';
 import { defineJobModel } from '../jobs/model.js';
-import { defineNotificationModel } from '../notifications/model.js';
+import { defineNotificationModels } from '../notifications/model.js';
+import { definePaymentModels } from '../payments/models.js';
 import { definePrescriptionModel } from '../prescriptions/model.js';
 import { definePatientModel } from '../profile/model.js';
 import { defineResultModels } from '../results/model.js';
@@ -20,7 +22,9 @@ const definitions = [
   defineWatchModel,
   definePrescriptionModel,
   defineResultModels,
-  defineNotificationModel,
+  definePaymentModels,
+  defineDeletionModel,
+  defineNotificationModels,
   defineChangeModel,
   defineJobModel,
 ];

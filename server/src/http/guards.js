@@ -1,5 +1,4 @@
 import { timingSafeEqual } from 'node:crypto';
-import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { findAccess } from '../sign-in/sessions.js';
 import { hashOf } from '../sign-in/tokens.js';
 import { spendPoint } from './limits.js';
@@ -8,9 +7,8 @@ import { Problem } from './problem.js';
 const bearerOf = (request) => request.get('Authorization')?.match(/^Bearer +(.+)$/i)?.[1] ?? '';
 
 /** What each route's `access` means. `admit` refuses a request, or returns who is calling. */
-export function createGuards({ database, clock, settings }) {
+export function createGuards({ database, clock, limits, settings }) {
   const clinicKeyHash = Buffer.from(hashOf(settings.clinicApiKey));
-  const patientRate = new RateLimiterMemory({ points: settings.rateLimitPerMinute, duration: 60 });
 
   async function identify(request) {
     const token = bearerOf(request);
@@ -20,10 +18,10 @@ export function createGuards({ database, clock, settings }) {
   }
 
   async function admitPatient(request) {
-    const { patientId, expiresAt } = await identify(request);
+    const { patientId, sessionId, expiresAt } = await identify(request);
     if (expiresAt <= clock.now()) throw new Problem('unauthenticated');
-    await spendPoint(patientRate, patientId);
-    return { patientId };
+    await spendPoint(limits.requests, patientId);
+    return { patientId, sessionId };
   }
 
   function admitClinic(request) {

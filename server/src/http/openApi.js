@@ -47,9 +47,10 @@ const NOTHING = z.object({});
 
 const asJson = (schema) => ({ content: { 'application/json': { schema } } });
 
-function describeSuccess({ answer, produces, status = 200 }) {
+function describeSuccess({ answer, accepted, produces, status = 200 }) {
   const description = 'Done';
-  if (answer) return { [status]: { description, ...asJson(answer) } };
+  const later = accepted && { 202: { description: 'Done once this is paid', ...asJson(accepted) } };
+  if (answer) return { [status]: { description, ...asJson(answer) }, ...later };
   if (!produces) return { 204: { description } };
   return { 200: { description, content: Object.fromEntries(produces.map((type) => [type, {}])) } };
 }

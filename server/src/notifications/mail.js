@@ -6,10 +6,10 @@ export const mailJob = {
   kind: 'mail',
   // About a day of attempts.
   maxFailures: 34,
-  async run({ patientId, subject, text }, { database, mailer }) {
+  async run({ patientId, to, subject, text }, { database, mailer }) {
     // Looked up late, so that nothing goes to an address that was changed meanwhile.
     const { email } = await database.Patient.findByPk(patientId, { attributes: ['email'] });
-    if (email) await mailer.send({ to: email, subject, text });
+    if (to ?? email) await mailer.send({ to: to ?? email, subject, text });
   },
 };
 
@@ -17,7 +17,7 @@ export const mailPatients = (work, messages) =>
   schedule(
     work,
     mailJob.kind,
-    messages.map(({ patientId, title, body }) => ({
-      payload: { patientId, subject: title, text: `${body}\n\n${FOOTER}\n` },
+    messages.map(({ patientId, to, title, body }) => ({
+      payload: { patientId, to, subject: title, text: `${body}\n\n${FOOTER}\n` },
     })),
   );

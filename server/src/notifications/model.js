@@ -1,9 +1,17 @@
 import { DataTypes } from 'sequelize';
-import { uuidKey } from '../database/columns.js';
+import { key, uuidKey } from '../database/columns.js';
 
 const { DATE, TEXT, UUID } = DataTypes;
 
-export const defineNotificationModel = (sequelize) =>
+export function defineNotificationModels(sequelize) {
+  sequelize.define('DeviceToken', {
+    token: key(TEXT),
+    patientId: UUID,
+    sessionId: UUID,
+    platform: TEXT,
+    updatedAt: DATE,
+  });
+
   sequelize.define('Notification', {
     id: uuidKey(),
     patientId: UUID,
@@ -14,3 +22,4 @@ export const defineNotificationModel = (sequelize) =>
     createdAt: DATE,
     readAt: DATE,
   });
+}

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { anId, anInstant, listOf, named, pickerOf } from '../http/answers.js';
-import { idInPath } from '../http/fields.js';
+import { idInPath, text } from '../http/fields.js';
 import { findPage, pageQuery } from '../http/paging.js';
 import { orNotFound } from '../http/problem.js';
+import { reviseRecord, revisionAnswer, revisionFields } from '../profile/reviseRecord.js';
+import { notify } from './notify.js';
 
 const notificationShape = named('Notification', {
   id: anId,
@@ -44,6 +46,36 @@ export const notificationRoutes = [
       const where = { id, patientId };
       const notification = orNotFound(await database.Notification.findOne({ where }));
       await notification.update({ readAt: notification.readAt ?? clock.now() });
+    },
+  },
+  {
+    method: 'post',
+    path: '/device-tokens',
+    access: 'patient',
+    summary: "Register a phone's push token. It belongs to the session that sent it last.",
+    body: z.object({
+      token: z.string().regex(/^[!-~]{1,2000}$/, 'Must be up to 2,000 visible ASCII characters'),
+      platform: z.enum(['ios', 'android']),
+    }),
+    handle: ({ patientId, sessionId, body }, { database, clock }) =>
+      database.DeviceToken.upsert({ ...body, patientId, sessionId, updatedAt: clock.now() }),
+  },
+  {
+    method: 'put',
+    path: '/clinic/notifications/:id',
+    access: 'clinic',
+    summary: 'Send a patient a general message, which is shown only inside the app',
+    params: idInPath,
+    body: z.object({ patientId: revisionFields.patientId, title: text(), body: text(4000) }),
+    answer: revisionAnswer,
+    errors: ['patient_changed'],
+    handle({ params, body }, context) {
+      const message = { ...params, ...body, type: 'general' };
+      return reviseRecord(context, context.database.Notification, message, (work, stored) =>
+        stored.isNewRecord
+          ? notify(work, [message])
+          : stored.update(body, { transaction: work.transaction }),
+      );
     },
   },
 ];

@@ -1,7 +1,7 @@
 import { DataTypes } from 'sequelize';
 import { uuidKey } from '../database/columns.js';
 
-const { DATEONLY, JSONB, TEXT } = DataTypes;
+const { DATE, DATEONLY, JSONB, TEXT } = DataTypes;
 
 export const definePatientModel = (sequelize) =>
   sequelize.define('Patient', {
@@ -18,5 +18,10 @@ export const definePatientModel = (sequelize) =>
     phone: TEXT,
     email: TEXT,
     identifiers: JSONB,
-    updatedAt: DataTypes.DATE,
+    contactEdits: JSONB,
+    pendingEmail: TEXT,
+    emailLinkHash: TEXT,
+    emailLinkExpiresAt: DATE,
+    closedAt: DATE,
+    updatedAt: DATE,
   });

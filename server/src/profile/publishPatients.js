@@ -1,28 +1,19 @@
-import { CONTACT_ADVICE, tidyEmail, tidyPhone, tidyPostalCode } from '@arnika/rules/contact';
+import { tidyContact } from '@arnika/rules/contact';
 import { Op } from 'sequelize';
 import { z } from 'zod';
 import { upsertAll } from '../database/records.js';
-import { boundedList, date, id, optional, text } from '../http/fields.js';
+import { boundedList, date, id, instant, optional, text } from '../http/fields.js';
 import { refuseFields } from '../http/problem.js';
 import { endSessions } from '../sign-in/sessions.js';
-
-const TIDIERS = { phone: tidyPhone, email: tidyEmail, postalCode: tidyPostalCode };
+import { CONTACT_GROUPS, NO_CONTACT, redirectCalls } from './contactChanges.js';
+import { contactFields } from './shapes.js';
 
 function withTidyContact(patient, context) {
-  const tidyPatient = { ...patient, identifiers: patient.identifiers ?? [] };
-  for (const [field, tidy] of Object.entries(TIDIERS)) {
-    if (patient[field] === null) continue;
-    tidyPatient[field] = tidy(patient[field], patient.country);
-    if (tidyPatient[field] === null) {
-      context.addIssue({ code: 'custom', path: [field], message: CONTACT_ADVICE[field] });
-    }
-  }
-  return tidyPatient;
+  const { tidy, complaints } = tidyContact(patient);
+  for (const [field, message] of Object.entries(complaints))
+    context.addIssue({ code: 'custom', path: [field], message });
+  return { ...patient, ...NO_CONTACT, ...tidy, identifiers: patient.identifiers ?? [] };
 }
-
-const countryCode = text()
-  .regex(/^[A-Za-z]{2}$/, 'Must be a two-letter country code such as PL')
-  .toUpperCase();
 
 export const publishedPatient = z
   .object({
@@ -32,38 +23,60 @@ export const publishedPatient = z
     lastName: text(),
     nationalIdMasked: text(),
     birthDate: date,
-    street: optional(text()),
-    city: optional(text()),
-    postalCode: optional(text(20)),
-    country: optional(countryCode),
-    phone: optional(text(40)),
-    email: optional(text(254)),
-    identifiers: optional(boundedList(z.object({ system: text(500), value: text(500) }), 50)),
+    ...contactFields,
+    contactUpdatedAt: optional(instant).describe(
+      'Details that the patient edited are replaced only if this is later',
+    ),
+    reopen: optional(z.boolean()).describe('Gives access back after a deletion'),
+    identifiers: optional(
+      boundedList(z.object({ system: text(500), value: text(500) }), 50),
+    ).describe('What FHIR reports know the patient by'),
   })
   .transform(withTidyContact);
 
-export async function storePatients({ database, transaction, now }, patients) {
+/** What to store of a published patient, given what they have edited or had erased. */
+function merged({ contactUpdatedAt, reopen, ...sent }, stored) {
+  const closedAt = reopen ? null : (stored?.closedAt ?? null);
+  const record = { ...sent, closedAt };
+  for (const [group, fields] of Object.entries(CONTACT_GROUPS)) {
+    const editedAt = stored?.contactEdits[group];
+    if (closedAt || (editedAt && !(contactUpdatedAt > new Date(editedAt)))) {
+      for (const field of fields) record[field] = stored[field];
+    }
+  }
+  return record;
+}
+
+export async function storePatients(work, patients) {
+  const { database, transaction, now } = work;
   const identityOf = new Map(patients.map((patient) => [patient.id, patient.identityId]));
-  const stored = await database.Patient.findAll({
-    attributes: ['id', 'identityId'],
+  const rows = await database.Patient.findAll({
     where: { [Op.or]: { id: [...identityOf.keys()], identityId: [...identityOf.values()] } },
+    order: ['id'],
+    lock: transaction.LOCK.NO_KEY_UPDATE,
     raw: true,
     transaction,
   });
 
-  const taken = new Set(
-    stored.filter((row) => !identityOf.has(row.id)).map((row) => row.identityId),
-  );
+  const taken = new Set(rows.filter((row) => !identityOf.has(row.id)).map((row) => row.identityId));
   refuseFields(
     patients.flatMap(({ identityId }, index) =>
       taken.has(identityId) ? [[`items.${index}.identityId`, 'Belongs to another patient']] : [],
     ),
   );
 
-  // Whoever signed in under a patient's former login may be somebody else.
-  const relinked = stored.filter((row) => identityOf.get(row.id) !== row.identityId);
-  await endSessions(database, { patientId: relinked.map((row) => row.id) }, transaction);
-
-  const records = patients.map((patient) => ({ ...patient, updatedAt: now }));
+  const stored = new Map(rows.map((row) => [row.id, row]));
+  const records = patients.map((patient) => ({
+    ...merged(patient, stored.get(patient.id)),
+    updatedAt: now,
+  }));
   await upsertAll(database.Patient, records, transaction);
+
+  const idsWithNew = (field) =>
+    records
+      .filter((record) => stored.has(record.id) && stored.get(record.id)[field] !== record[field])
+      .map((record) => record.id);
+  // Whoever signed in under a patient's former login may be somebody else.
+  await endSessions(database, { patientId: idsWithNew('identityId') }, transaction);
+  await redirectCalls(work, idsWithNew('phone'));
 }

@@ -1,19 +1,24 @@
 import { HOUR } from '@arnika/rules/time';
+import { spendPoint } from '../http/limits.js';
 import { Problem } from '../http/problem.js';
 import { presentPatient } from '../profile/shapes.js';
 import { endSessions, findSession, openSession, rotateSession } from './sessions.js';
+import { hashOf } from './tokens.js';
 
 const PORTAL_ANSWER_STANDS = HOUR;
 
-async function verifyWithPortal({ portal, signInThrottle }, credentials) {
+/** An attempt is counted before it is made, so that parallel guesses cannot outrun the count. */
+async function verifyWithPortal({ portal, limits: { passwordGuesses } }, credentials) {
+  // Hashed, since people sometimes type their password as the login.
+  const key = hashOf(credentials.login.normalize('NFKC').toLowerCase());
   let verdict;
   try {
-    await signInThrottle.count(credentials.login);
+    await spendPoint(passwordGuesses, key);
     verdict = await portal.verify(credentials).catch((cause) => {
       throw new Problem('unavailable', { cause });
     });
   } finally {
-    if (verdict?.refusal !== 'bad_credentials') await signInThrottle.forgive(credentials.login);
+    if (verdict?.refusal !== 'bad_credentials') await passwordGuesses.reward(key);
   }
   if (verdict.refusal) throw new Problem(verdict.refusal);
   return verdict.identityId;
@@ -27,6 +32,7 @@ export async function signIn(context, credentials) {
 
   const patient = await database.Patient.findOne({ where: { identityId } });
   if (!patient) throw new Problem('no_patient');
+  if (patient.closedAt) throw new Problem('locked');
   return { ...(await openSession(database, patient.id, now)), patient: presentPatient(patient) };
 }
 
@@ -45,7 +51,7 @@ async function recheckAccount(portal, session, now) {
 export async function renew({ database, portal, clock }, usedToken) {
   const now = clock.now();
   const session = await findSession(database, usedToken, now);
-  if (!session) throw new Problem('unauthenticated');
+  if (!session || session.patient.closedAt) throw new Problem('unauthenticated');
 
   const portalCheckedAt = await recheckAccount(portal, session, now);
   if (!portalCheckedAt) {

@@ -123,7 +123,7 @@ test('linking a patient to another login signs the former one out', async () => 
 test('the database holds no token, login or password', async () => {
   const { tokens, account } = await clinic.addPatient();
   const [rows] = await clinic.database.sequelize.query(
-    'TABLE sessions; TABLE access_tokens; TABLE sign_in_attempts',
+    'TABLE sessions; TABLE access_tokens; TABLE rate_limits',
   );
   const stored = rows.flatMap(Object.values).join();
   assert.ok(rows.length >= 3);

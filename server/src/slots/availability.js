@@ -18,11 +18,14 @@ export const LOCAL_DAY = `${LOCAL_START}::date`;
 export const CLAIM_OVERLAPS_SLOT = `
   claim.doctor_id = slot.doctor_id AND claim.during && tstzrange(slot.start_at, slot.end_at)`;
 
-// A lapsed hold, the patient's own hold and the visit being moved all give way.
+// A lapsed hold, the patient's own hold and the visit being moved all give way. A slot that is
+// protected while a difference is paid gives way only to the visit that it is for.
 export const CLAIM_STANDS = `
   CASE WHEN claim.held_until IS NULL
     THEN claim.appointment_id IS DISTINCT FROM wanted.appointment_id OR claim.slot_id = slot.id
-    ELSE claim.held_until > $now AND claim.patient_id <> wanted.patient_id END`;
+    WHEN claim.held_until <= $now THEN false
+    WHEN claim.payment_id IS NULL THEN claim.patient_id <> wanted.patient_id
+    ELSE claim.appointment_id IS DISTINCT FROM wanted.appointment_id END`;
 
 export const IS_CLAIMED = `
   EXISTS (SELECT FROM claims claim WHERE ${CLAIM_OVERLAPS_SLOT} AND ${CLAIM_STANDS})`;

@@ -36,7 +36,7 @@ CREATE TABLE access_tokens (
 CREATE INDEX ON access_tokens (session_id);
 
 -- rate-limiter-flexible fixes these columns and their order.
-CREATE TABLE sign_in_attempts (
+CREATE TABLE rate_limits (
   key varchar(255) PRIMARY KEY,
   points integer NOT NULL DEFAULT 0,
   expire bigint

@@ -51,7 +51,9 @@ CREATE TABLE changes (
   position bigint UNIQUE,
   type text NOT NULL,
   target_id uuid NOT NULL,
+  patient_id uuid NOT NULL,
   at timestamptz NOT NULL,
   data json NOT NULL
 );
+CREATE INDEX ON changes (patient_id);
 CREATE INDEX ON changes (written) WHERE position IS NULL;
