@@ -10,6 +10,7 @@ import { createDatabaseIfMissing, devDatabaseUrl } from './server/databases.js';
 import { startExpo } from './server/expo.js';
 import { listen } from './server/listen.js';
 import { createPortalStandIn } from './server/portalStandIn.js';
+import { createProcessorStandIn } from './server/processorStandIn.js';
 
 const { lan: isOnLan } = parseArgs({ options: { lan: { type: 'boolean' } } }).values;
 
@@ -45,6 +46,7 @@ const server = await listen(
     clock,
     logger: createLogger({ level: 'warn' }),
     portal: createPortalStandIn([TEST_LOGIN, LOCKED_LOGIN]),
+    processor: createProcessorStandIn({ delay: 1000 }),
     mailer: {
       send: async ({ to, subject, text }) => console.log(`\nMail to ${to}: ${subject}\n${text}`),
     },

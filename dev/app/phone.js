@@ -1,3 +1,4 @@
 import { phone } from '@arnika/app/device';
+import { createPushStandIn } from './pushStandIn.js';
 
-export const device = phone;
+export const device = { ...phone, push: createPushStandIn(phone.notifier) };

@@ -9,6 +9,7 @@ export const APP_ORIGIN = 'http://localhost:8099';
 /** The app in a page, driven by the words and roles that a patient meets. */
 export async function installApp(page, apiUrl) {
   const context = page.context();
+  const devTools = await context.newCDPSession(page);
   await context.route(`${APP_ORIGIN}/**`, (route) => {
     const { pathname } = new URL(route.request().url());
     return route.fulfill({
@@ -62,6 +63,22 @@ export async function installApp(page, apiUrl) {
       await expect.poll(phone.rawStorage).toMatch(/syncedAt\\":\d/);
       phone.taps = 0;
     },
+
+    /** Sets the text size to 200%, for the next opening. */
+    enlargeText: () => devTools.send('Page.setFontSizes', { fontSizes: { standard: 32 } }),
+
+    /** Moves fingers in ten steps. `fingersAt(step)` gives their places. */
+    async touch(fingersAt) {
+      for (let step = 0; step <= 10; step++) {
+        await devTools.send('Input.dispatchTouchEvent', {
+          type: step ? 'touchMove' : 'touchStart',
+          touchPoints: fingersAt(step),
+        });
+      }
+      await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    },
+
+    swipeLeft: () => phone.touch((step) => [{ x: 260 - 20 * step, y: 200 }]),
 
     rawStorage: () => page.evaluate(() => JSON.stringify(localStorage)),
 

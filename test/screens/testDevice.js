@@ -6,6 +6,7 @@ const resolving = (value) => jest.fn(async () => value);
 /** Device adapters that record their calls. The cipher changes nothing: journeys prove encryption. */
 export function createTestDevice() {
   const secrets = {};
+  const files = new Map();
   const unchanged = async (bytes) => bytes;
 
   return {
@@ -34,6 +35,29 @@ export function createTestDevice() {
       }),
     },
     display: { fontScale: () => 1, hideFromSwitcher: resolving() },
+    clipboard: { copy: resolving() },
+    files: {
+      write: async (name, bytes) =>
+        files.set(name, { name, bytes, size: bytes.length, lastModified: Date.now() }),
+      read: async (name) => files.get(name).bytes,
+      remove: async (name) => files.delete(name),
+      list: async () => [...files.values()],
+    },
+    viewer: { open: resolving(), share: resolving(), clear: resolving() },
+    paymentSheet: { open: resolving(), close: resolving() },
+    push: {
+      register: resolving(null),
+      permission: resolving('granted'),
+      onMessage: () => () => {},
+    },
+    notifier: {
+      permission: resolving('granted'),
+      askPermission: resolving('granted'),
+      show: resolving(),
+      cancelScheduled: resolving(),
+      dismissShown: resolving(),
+      onOpen: jest.fn(() => () => {}),
+    },
     haptics: { confirm: resolving() },
     calendar: { addEvent: resolving(true) },
   };

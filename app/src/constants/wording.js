@@ -15,6 +15,8 @@ export const REFUSALS = {
   prepayment_required: 'To book a telephone consultation, please call reception.',
   phone_required: 'Enter the number that the clinic should ring.',
   price_changed: 'The price of this slot has changed. Please check it and book again.',
+  nothing_to_pay: 'There is nothing left to pay for this visit.',
+  no_online_payment: 'Please pay at the reception desk.',
   past_cutoff: 'Please call reception',
   not_active: 'This visit is cancelled or over, so it cannot be changed.',
   too_many_watches: `You already have ${MAX_WATCHES} slot watches. Stop one under Visits to add another.`,
@@ -34,3 +36,5 @@ export const CANCEL_REASONS = [
   'I booked by mistake',
   'Another reason',
 ];
+
+export const WITHDRAWN_RESULT = 'The clinic has withdrawn this result';

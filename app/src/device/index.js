@@ -8,6 +8,9 @@ import { files } from './files';
 import { haptics } from './haptics';
 import { keychain } from './keychain';
 import { network } from './network';
+import { notifier } from './notifier';
+import { paymentSheet } from './paymentSheet';
+import { pushChannel } from './pushChannel';
 import { viewer } from './viewer';
 
 /** Every native capability that the app uses. Nothing outside this folder calls one directly. */
@@ -22,5 +25,8 @@ export const phone = {
   haptics,
   keychain,
   network,
+  notifier,
+  paymentSheet,
+  push: pushChannel,
   storage: AsyncStorage,
 };

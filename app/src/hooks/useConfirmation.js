@@ -1,3 +1,4 @@
+import { dueOf } from '@arnika/rules/money';
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -6,6 +7,16 @@ import { bookVisit, moveVisit } from '../services/visits';
 import { useDevice } from './useSession';
 import { useHold } from './useSlots';
 import { useVisitChange } from './useVisits';
+
+function screensAfter({ payment, ...visit }) {
+  const id = payment?.appointmentId ?? visit.id;
+  const pay = { name: 'Pay', params: { visitId: id } };
+  if (payment) return [{ name: 'Visit', params: { id } }, pay];
+
+  const ticket = { name: 'Ticket', params: { id } };
+  const paysNow = visit.status === 'booked' && !visit.payAtVisit && dueOf(visit) > 0;
+  return paysNow ? [ticket, pay] : [ticket];
+}
 
 /** The life of a held slot on the confirmation screen: booked, held again, lost or given back. */
 export function useConfirmation({ search, slot, idempotencyKey }) {
@@ -30,10 +41,11 @@ export function useConfirmation({ search, slot, idempotencyKey }) {
       search.appointmentId
         ? moveVisit({ id: search.appointmentId, slot })
         : bookVisit({ slot, idempotencyKey, ...terms }),
-    onSuccess(visit) {
-      haptics.confirm();
+    onSuccess(answer) {
+      if (!answer.payment) haptics.confirm();
       const [tabs] = navigation.getState().routes;
-      navigation.reset({ index: 1, routes: [tabs, { name: 'Ticket', params: { id: visit.id } }] });
+      const next = screensAfter(answer);
+      navigation.reset({ index: next.length, routes: [tabs, ...next] });
     },
     onError: searchAgainIfLost,
   });

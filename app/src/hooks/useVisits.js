@@ -35,27 +35,33 @@ export function useVisit(id) {
   return { ...own, data: freshest?.data };
 }
 
-/** An action that answers with a changed visit. Every screen that shows the visit follows. */
+export function refreshVisits(queryClient) {
+  for (const queryKey of [VISITS, SLOTS, homeQuery.queryKey, watchesQuery.queryKey]) {
+    queryClient.invalidateQueries({ queryKey });
+  }
+}
+
+function rememberVisit(queryClient, visit) {
+  queryClient.setQueryData(visitQuery(visit.id).queryKey, visit);
+  queryClient.setQueryData(upcomingVisitsQuery.queryKey, (visits) =>
+    visits
+      ?.filter(({ id }) => id !== visit.id)
+      .concat(visit)
+      .sort((one, other) => one.slot.startAt.localeCompare(other.slot.startAt)),
+  );
+}
+
+/** An action that answers with a changed visit, or with the payment that must come first. */
 export function useVisitChange({ onSuccess, ...options }) {
   const queryClient = useQueryClient();
 
   return useAction({
     ...options,
-    onSuccess(visit) {
-      queryClient.setQueryData(visitQuery(visit.id).queryKey, visit);
-      queryClient.setQueryData(upcomingVisitsQuery.queryKey, (visits) =>
-        visits
-          ?.filter(({ id }) => id !== visit.id)
-          .concat(visit)
-          .sort((one, other) => one.slot.startAt.localeCompare(other.slot.startAt)),
-      );
-      onSuccess?.(visit);
+    onSuccess(answer) {
+      if (!answer.payment) rememberVisit(queryClient, answer);
+      onSuccess(answer);
     },
     // After a failure too, since it may be only the reply that was lost.
-    onSettled() {
-      for (const queryKey of [VISITS, SLOTS, homeQuery.queryKey, watchesQuery.queryKey]) {
-        queryClient.invalidateQueries({ queryKey });
-      }
-    },
+    onSettled: () => refreshVisits(queryClient),
   });
 }

@@ -1,3 +1,4 @@
+import { usePushMessages, useVisitReminders } from '../hooks/usePhoneNotifications';
 import { useSync } from '../hooks/useSync';
 import { CityScreen } from '../screens/booking/CityScreen';
 import { ConfirmScreen } from '../screens/booking/ConfirmScreen';
@@ -9,6 +10,7 @@ import { InboxScreen } from '../screens/notifications/InboxScreen';
 import { OnePrescriptionScreen } from '../screens/prescriptions/OnePrescriptionScreen';
 import { ImagesScreen } from '../screens/results/ImagesScreen';
 import { OneResultScreen } from '../screens/results/OneResultScreen';
+import { PayScreen } from '../screens/visits/PayScreen';
 import { VisitScreen } from '../screens/visits/VisitScreen';
 import { WatchesScreen } from '../screens/visits/WatchesScreen';
 import { ScreenStack } from './ScreenStack';
@@ -23,6 +25,7 @@ const SCREENS = {
   Confirm: ConfirmScreen,
   Ticket: TicketScreen,
   Visit: VisitScreen,
+  Pay: PayScreen,
   Watches: WatchesScreen,
   Result: OneResultScreen,
   Images: ImagesScreen,
@@ -32,6 +35,8 @@ const SCREENS = {
 
 export function PatientStack({ place }) {
   useSync();
+  usePushMessages();
+  useVisitReminders();
   return (
     <ScreenStack
       screens={SCREENS}

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/common';
 import { useColors } from '../constants/theme';
+import { useOpenTappedNotification } from '../hooks/usePhoneNotifications';
 import { OverviewScreen } from '../screens/home/OverviewScreen';
 import { PrescriptionListScreen } from '../screens/prescriptions/PrescriptionListScreen';
 import { AccountScreen } from '../screens/profile/AccountScreen';
@@ -27,7 +28,8 @@ const optionsOf = ({ name, icon }) => ({
   ),
 });
 
-export function Tabs() {
+export function Tabs({ navigation }) {
+  useOpenTappedNotification(navigation);
   const colors = useColors();
   const options = {
     headerShown: false,

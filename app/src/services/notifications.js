@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { client } from './client';
 import { kept, paged } from './queries';
 
@@ -6,3 +7,6 @@ export const notificationsQuery = kept(
 );
 
 export const markNotificationRead = (id) => client.post(`/notifications/${id}/read`);
+
+export const registerDeviceToken = (token) =>
+  client.post('/device-tokens', { token, platform: Platform.OS === 'ios' ? 'ios' : 'android' });

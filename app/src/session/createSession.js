@@ -7,6 +7,7 @@ import { createCredential } from './credential';
 import { createEnrolment } from './enrolment';
 import { createIdleClock } from './idleClock';
 import { createQueryClient } from './keptQueries';
+import { createReminders } from './reminders';
 import { createSavedFiles } from './savedFiles';
 import { createSettings } from './settings';
 import { createVault } from './vault';
@@ -23,6 +24,7 @@ export function createSession(device) {
   const queryClient = createQueryClient(vault);
   const connection = createConnection(device.network);
   const enrolment = createEnrolment(device, settings);
+  const reminders = createReminders(device.notifier, settings);
   const idleClock = createIdleClock();
   const expire = () => forgetPatient('expired');
   const credential = createCredential({ onRotated: enrolment.keep, onRefused: expire });
@@ -46,6 +48,7 @@ export function createSession(device) {
     return Promise.allSettled([
       vault.erase().finally(() => savedFiles.removeWhere(() => true)),
       enrolment.withdraw(),
+      reminders.erase(),
       settings.erase(),
     ]);
   }
@@ -66,6 +69,7 @@ export function createSession(device) {
     queryClient,
     connection,
     idleClock,
+    reminders,
 
     start(server) {
       connectClient(server, { credential, onSilence: connection.probe, onUnauthenticated: expire });

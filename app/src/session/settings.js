@@ -9,6 +9,7 @@ const DEFAULTS = {
   biometricFailures: 0,
   usesScreenLock: false,
   wasOfferedEnrolment: false,
+  wasAskedToNotify: false,
   cityId: null,
   syncedAt: null,
   // The version of each result, by id, that was read while the server could not be told.

@@ -11,17 +11,3 @@ const STATUS_BADGES = {
 };
 
 export const statusBadgeOf = (visit) => STATUS_BADGES[visit.status];
-
-export function paymentBadgeOf(visit) {
-  if (visit.paymentStatus === 'paid') return { label: 'Paid', tone: 'good' };
-  if (visit.status === 'cancelled') return null;
-  if (visit.paymentStatus === 'not_required') return { label: 'Nothing to pay', tone: 'good' };
-  if (visit.payAtVisit && isActive(visit)) return { label: 'Pay at visit', tone: 'muted' };
-  return { label: 'Unpaid', tone: 'warning' };
-}
-
-export function refundRuleOf({ paidMinor }) {
-  return paidMinor > 0
-    ? 'What you paid at the desk is returned at the desk.'
-    : 'Cancelling costs nothing. You have not paid, so there is nothing to refund.';
-}

@@ -1,9 +1,11 @@
 import { cipher } from '@arnika/app/device/cipher';
 import { clipboard } from '@arnika/app/device/clipboard';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createPushStandIn } from '../pushStandIn.js';
 import { ask } from './dialog.js';
 import { display } from './display.js';
 import { files, viewer } from './files.js';
+import { notifier } from './notifier.js';
 import { biometrics, keychain } from './secrets.js';
 
 const network = {
@@ -28,6 +30,14 @@ const calendar = {
   },
 };
 
+let sheet = null;
+const paymentSheet = {
+  async open(url) {
+    sheet = window.open(url, '_blank', 'width=430,height=700');
+  },
+  close: async () => sheet?.close(),
+};
+
 const haptics = { confirm: async () => navigator.vibrate?.(30) };
 
 /** The phone's capabilities, as far as a browser can play them. Encryption and storage are real. */
@@ -42,5 +52,8 @@ export const device = {
   haptics,
   keychain,
   network,
+  notifier,
+  paymentSheet,
+  push: createPushStandIn(notifier),
   storage: AsyncStorage,
 };

@@ -1,7 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { space, useColors } from '../../constants/theme';
 import { messageOf } from '../../constants/wording';
-import { useAnnouncement } from '../../hooks/useAccessibility';
 import { useIsOffline } from '../../hooks/useSession';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
@@ -19,13 +18,13 @@ function Failure({ query, gone }) {
   const state = isOffline
     ? OFFLINE
     : { icon: 'alert-circle-outline', tone: 'bad', title: messageOf(query.error) };
-  const isGone = query.error.code === 'not_found';
-  useAnnouncement(isGone ? gone : state.title);
-
-  if (isGone)
-    return <EmptyState icon="help-outline" title={gone} advice="Reception can tell you more." />;
+  if (query.error.code === 'not_found') {
+    return (
+      <EmptyState isNews icon="help-outline" title={gone} advice="Reception can tell you more." />
+    );
+  }
   return (
-    <EmptyState role="alert" {...state}>
+    <EmptyState isNews {...state}>
       <Button kind="soft" icon="refresh" label="Try again" onPress={query.refetch} />
     </EmptyState>
   );

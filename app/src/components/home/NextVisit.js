@@ -6,7 +6,7 @@ import { useNow } from '../../hooks/useNow';
 import { useIsOffline } from '../../hooks/useSession';
 import { useStartBooking } from '../../hooks/useSlots';
 import { differsFromPhone, howSoon, startOf } from '../../utils/dates';
-import { paymentBadgeOf } from '../../utils/visits';
+import { paymentBadgeOf } from '../../utils/visitMoney';
 import { dotted } from '../../utils/words';
 import { Across, Badge, Button, Card, Down, Fact, Icon, Text, Touchable } from '../common';
 

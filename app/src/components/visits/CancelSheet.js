@@ -5,7 +5,7 @@ import { useVisitChange } from '../../hooks/useVisits';
 import { cancelVisit } from '../../services/visits';
 import { startOf } from '../../utils/dates';
 import { toast } from '../../utils/toast';
-import { refundRuleOf } from '../../utils/visits';
+import { refundRuleOf } from '../../utils/visitMoney';
 import { dotted } from '../../utils/words';
 import { Button, FailureNotice, Notice, OfflineReason, Select, Sheet, Text } from '../common';
 import { CallReceptionSheet } from './CallReceptionSheet';

@@ -3,7 +3,8 @@ import { radius, space, themedSheet } from '../../constants/theme';
 import { useHasLargeText } from '../../hooks/useAccessibility';
 import { nameOfType } from '../../utils/consultationTypes';
 import { startOf } from '../../utils/dates';
-import { paymentBadgeOf, statusBadgeOf } from '../../utils/visits';
+import { paymentBadgeOf } from '../../utils/visitMoney';
+import { statusBadgeOf } from '../../utils/visits';
 import { dotted } from '../../utils/words';
 import { Badges, RowCard, Text } from '../common';
 

@@ -2,6 +2,7 @@ import { Loaded, Page, Screen } from '../../components/common';
 import { BookAgain } from '../../components/home/BookAgain';
 import { Greeting } from '../../components/home/Greeting';
 import { NextVisit, NoVisitAhead } from '../../components/home/NextVisit';
+import { PaymentsToFinish } from '../../components/home/PaymentsToFinish';
 import { QuickActions } from '../../components/home/QuickActions';
 import { ReadyForPharmacy } from '../../components/home/ReadyForPharmacy';
 import { SlotAlerts } from '../../components/home/SlotAlerts';
@@ -18,6 +19,7 @@ export function OverviewScreen() {
     <Screen isTab header={<Greeting />}>
       <Page queries={[upcoming, useHome()]}>
         {isQrFirst && <ReadyForPharmacy />}
+        <PaymentsToFinish />
         <SlotAlerts />
         <Loaded isInline query={upcoming}>
           {([next]) => (next ? <NextVisit visit={next} /> : <NoVisitAhead />)}

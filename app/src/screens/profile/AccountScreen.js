@@ -1,5 +1,8 @@
 import { Loaded, Page, Screen, SectionTitle } from '../../components/common';
+import { ContactForm } from '../../components/profile/ContactForm';
+import { DataDeletion } from '../../components/profile/DataDeletion';
 import { Identity } from '../../components/profile/Identity';
+import { NotificationHint } from '../../components/profile/NotificationHint';
 import { SignOut } from '../../components/profile/SignOut';
 import { BiometricsToggle, ScreenLockToggle } from '../../components/session/AccessToggles';
 import { useProfile } from '../../hooks/useProfile';
@@ -10,12 +13,21 @@ export function AccountScreen() {
     <Screen isTab title="Profile">
       <Page queries={[profile]}>
         <Loaded isInline query={profile}>
-          {(patient) => <Identity patient={patient} />}
+          {(patient) => (
+            <>
+              <Identity patient={patient} />
+              <SectionTitle>Contact details</SectionTitle>
+              <ContactForm patient={patient} />
+            </>
+          )}
         </Loaded>
         <SectionTitle>On this phone</SectionTitle>
         <BiometricsToggle />
         <ScreenLockToggle />
+        <NotificationHint />
         <SignOut />
+        <SectionTitle>Your data</SectionTitle>
+        <DataDeletion />
       </Page>
     </Screen>
   );

@@ -11,6 +11,7 @@ import {
 } from '../../components/common';
 import { AddToCalendar } from '../../components/visits/AddToCalendar';
 import { ChangeButtons } from '../../components/visits/ChangeButtons';
+import { MoneyNotice, PayButton } from '../../components/visits/Paying';
 import { VisitWatch } from '../../components/visits/VisitWatch';
 import { useNow } from '../../hooks/useNow';
 import { useIsOffline } from '../../hooks/useSession';
@@ -27,6 +28,7 @@ function VisitDetails({ visit, query }) {
   return (
     <>
       <Page queries={[query]}>
+        <MoneyNotice visit={visit} />
         <Ticket visit={visit} />
         {visit.cancelReason && (
           <Notice tone="muted" title="Why it was cancelled" message={visit.cancelReason} />
@@ -36,7 +38,8 @@ function VisitDetails({ visit, query }) {
         <CallButton facility={visit.slot.facility} />
       </Page>
       <Foot>
-        <OfflineReason action={isAhead ? 'change this visit' : 'book'} />
+        <OfflineReason action={isAhead ? 'pay for, move or cancel a visit' : 'book'} />
+        <PayButton visit={visit} />
         {isAhead ? (
           <ChangeButtons visit={visit} />
         ) : (
