@@ -5,6 +5,7 @@ import { catalogueRoutes } from './catalogue/routes.js';
 import { changeRoutes } from './changes/routes.js';
 import { healthRoute } from './database/healthRoute.js';
 import { deletionRoutes } from './deletion/routes.js';
+import { fhirRoute } from './fhir/route.js';
 import { homeRoute } from './home/route.js';
 import { mailJob } from './notifications/mail.js';
 import { notificationRoutes } from './notifications/routes.js';
@@ -40,6 +41,7 @@ export const routes = [
   slotPublishingRoutes,
   receptionRoutes,
   changeRoutes,
+  fhirRoute,
   healthRoute,
 ].flat();
 

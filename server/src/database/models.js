@@ -2,6 +2,7 @@ import { defineBookingModels } from '../booking/models.js';
 import { defineCatalogueModels } from '../catalogue/models.js';
 import { defineChangeModel } from '../changes/model.js';
 import { defineDeletionModel } from '../deletion/model.js';
+import { defineFhirReportModel } from '../fhir/model.js';
 import { defineJobModel } from '../jobs/model.js';
 import { defineNotificationModels } from '../notifications/model.js';
 import { definePaymentModels } from '../payments/models.js';
@@ -22,6 +23,7 @@ const definitions = [
   defineWatchModel,
   definePrescriptionModel,
   defineResultModels,
+  defineFhirReportModel,
   definePaymentModels,
   defineDeletionModel,
   defineNotificationModels,

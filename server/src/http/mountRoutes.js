@@ -35,7 +35,8 @@ export function mountRoutes(app, routes, guards, context) {
       next();
     }
 
-    const readBody = route.body ? express.json({ limit: bodyLimit, type: () => true }) : [];
+    const parser = route.readsText ? express.text : express.json;
+    const readBody = route.body ? parser({ limit: bodyLimit, type: () => true }) : [];
 
     async function respond(request, response) {
       const input = { ...response.locals.caller };

@@ -3,7 +3,7 @@ import { anId, anInstant, listOf, named, pickerOf } from '../http/answers.js';
 import { idInPath, text } from '../http/fields.js';
 import { findPage, pageQuery } from '../http/paging.js';
 import { orNotFound } from '../http/problem.js';
-import { reviseRecord, revisionAnswer, revisionFields } from '../profile/reviseRecord.js';
+import { reviseRecord, revisionRoute, revisionFields } from '../profile/reviseRecord.js';
 import { notify } from './notify.js';
 
 const notificationShape = named('Notification', {
@@ -60,22 +60,15 @@ export const notificationRoutes = [
     handle: ({ patientId, sessionId, body }, { database, clock }) =>
       database.DeviceToken.upsert({ ...body, patientId, sessionId, updatedAt: clock.now() }),
   },
-  {
-    method: 'put',
+  revisionRoute({
     path: '/clinic/notifications/:id',
-    access: 'clinic',
     summary: 'Send a patient a general message, which is shown only inside the app',
-    params: idInPath,
     body: z.object({ patientId: revisionFields.patientId, title: text(), body: text(4000) }),
-    answer: revisionAnswer,
-    errors: ['patient_changed'],
-    handle({ params, body }, context) {
-      const message = { ...params, ...body, type: 'general' };
-      return reviseRecord(context, context.database.Notification, message, (work, stored) =>
+    store: (work, message) =>
+      reviseRecord(work, work.database.Notification, message, (stored) =>
         stored.isNewRecord
-          ? notify(work, [message])
-          : stored.update(body, { transaction: work.transaction }),
-      );
-    },
-  },
+          ? notify(work, [{ ...message, type: 'general' }])
+          : stored.update(message, { transaction: work.transaction }),
+      ),
+  }),
 ];

@@ -17,8 +17,8 @@ const itemsOf = ({ id, status, items }) =>
     status: item.status ?? (['active', 'expired'].includes(status) ? 'to_collect' : status),
   }));
 
-export const publishPrescription = (context, sent) =>
-  reviseRecord(context, context.database.Prescription, sent, async (work, prescription) => {
+export const publishPrescription = (work, sent) =>
+  reviseRecord(work, work.database.Prescription, sent, async (prescription) => {
     const { database, transaction, now } = work;
     const { isNewRecord } = prescription;
     if (prescription.status === 'cancelled') {
@@ -27,7 +27,7 @@ export const publishPrescription = (context, sent) =>
     }
 
     await requireKnown(database.Doctor, [['doctorId', sent.doctorId]], transaction);
-    prescription.set({ ...sent, items: itemsOf(sent), timezone: context.settings.clinicTimezone });
+    prescription.set({ ...sent, items: itemsOf(sent), timezone: work.settings.clinicTimezone });
     await prescription.save({ transaction });
 
     // History that a clinic loads in bulk is no news.

@@ -5,7 +5,7 @@ import { listOf, pickerOf } from '../http/answers.js';
 import { idInPath, optional } from '../http/fields.js';
 import { findPage, pageQuery } from '../http/paging.js';
 import { orNotFound } from '../http/problem.js';
-import { revisionAnswer } from '../profile/reviseRecord.js';
+import { revisionRoute } from '../profile/reviseRecord.js';
 import { publishPrescription } from './publish.js';
 import { prescriptionShape, publishedPrescription } from './shapes.js';
 
@@ -54,15 +54,11 @@ export const prescriptionRoutes = [
         .then(orNotFound)
         .then(presenterAt(clock.now())),
   },
-  {
-    method: 'put',
+  revisionRoute({
     path: '/clinic/prescriptions/:id',
-    access: 'clinic',
     summary: 'Publish, update, dispense or cancel a prescription',
-    params: idInPath,
     body: publishedPrescription,
-    answer: revisionAnswer,
-    errors: ['patient_changed', 'already_cancelled'],
-    handle: ({ params, body }, context) => publishPrescription(context, { ...body, ...params }),
-  },
+    errors: ['already_cancelled'],
+    store: publishPrescription,
+  }),
 ];

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, instant, optional } from '../http/fields.js';
+import { id, idInPath, instant, optional } from '../http/fields.js';
 import { Problem } from '../http/problem.js';
 import { withPatientLocked } from './withPatientLocked.js';
 
@@ -10,25 +10,34 @@ export const revisionFields = {
   ),
 };
 
-export const revisionAnswer = z.object({
-  outdated: z.boolean().describe('A later message was already stored'),
+/** A route on which the clinic puts one of a patient's records. `store` runs with that patient locked. */
+export const revisionRoute = ({ store, errors = [], ...route }) => ({
+  ...route,
+  method: 'put',
+  access: 'clinic',
+  params: idInPath,
+  answer: z.object({ outdated: z.boolean().describe('A later message was already stored') }),
+  errors: ['patient_changed', ...errors],
+  handle: ({ params, body }, context) =>
+    withPatientLocked(context, body.patientId, (work) => store(work, { ...body, ...params })),
 });
 
-/**
- * Applies the clinic's message about one of a patient's records with `revise(work, record)`, unless
- * it is outdated. `revise` saves the record, which is new if none is stored.
- */
-export const reviseRecord = (context, model, { id: recordId, patientId, updatedAt }, revise) =>
-  withPatientLocked(context, patientId, async (work) => {
-    const [record] = await model.findOrBuild({
-      where: { id: recordId },
-      defaults: { patientId },
-      transaction: work.transaction,
-    });
-    if (record.patientId !== patientId) throw new Problem('patient_changed');
-    if (updatedAt && record.clinicUpdatedAt > updatedAt) return { outdated: true };
-
-    if (updatedAt) record.clinicUpdatedAt = updatedAt;
-    await revise(work, record);
-    return { outdated: false };
+/** Hands `revise` the record to change and save, new if none is stored, unless the message is outdated. */
+export async function reviseRecord(
+  { transaction },
+  model,
+  { id: recordId, patientId, updatedAt },
+  revise,
+) {
+  const [record] = await model.findOrBuild({
+    where: { id: recordId },
+    defaults: { patientId },
+    transaction,
   });
+  if (record.patientId !== patientId) throw new Problem('patient_changed');
+  if (updatedAt && record.clinicUpdatedAt > updatedAt) return { outdated: true };
+
+  if (updatedAt) record.clinicUpdatedAt = updatedAt;
+  await revise(record);
+  return { outdated: false };
+}

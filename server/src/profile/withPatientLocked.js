@@ -5,10 +5,10 @@ const LOCK_PATIENT = statement(`
   SELECT id, phone, country FROM patients WHERE id = $patientId FOR NO KEY UPDATE`);
 
 /**
- * Runs `work({database, transaction, now, patient, canPayOnline})` while no other change to the
- * patient's records runs, so that a limit counted inside it still holds at the commit.
+ * Runs `work({database, transaction, now, patient, settings, canPayOnline})` while no other change
+ * to the patient's records runs, so that a limit counted inside it still holds at the commit.
  */
-export const withPatientLocked = ({ database, clock, processor }, patientId, work) =>
+export const withPatientLocked = ({ database, clock, processor, settings }, patientId, work) =>
   database.transact(async (transaction) => {
     const [patient] = await database.run(LOCK_PATIENT, { patientId }, transaction);
     if (!patient) refuseFields([['patientId', 'No Patient has this id']]);
@@ -17,6 +17,7 @@ export const withPatientLocked = ({ database, clock, processor }, patientId, wor
       transaction,
       now: clock.now(),
       patient,
+      settings,
       canPayOnline: Boolean(processor),
     });
   });

@@ -15,7 +15,7 @@ const NEWS = {
   },
 };
 
-async function zoneOf({ database, transaction }, { facilityId, followUpTypeId }, settings) {
+async function zoneOf({ database, transaction, settings }, { facilityId, followUpTypeId }) {
   await requireKnown(database.ConsultationType, [['followUpTypeId', followUpTypeId]], transaction);
   await requireKnown(database.Facility, [['facilityId', facilityId]], transaction);
   return (
@@ -47,18 +47,18 @@ function announce(work, result) {
 }
 
 /** Publishes, holds back, corrects or withdraws a result. `sent` has passed `publishedResult`. */
-export function publishResult(context, sent) {
+export function publishResult(work, sent) {
+  const { database, transaction, now } = work;
   const { id, patientId, updatedAt, published, ...fields } = sent;
   const files = identifyFiles(id, sent.attachments);
   const content = { ...fields, attachments: files.map((file) => file.description) };
   const contentHash = hashOf(JSON.stringify(content));
 
-  return reviseRecord(context, context.database.Result, sent, async (work, result) => {
-    const { database, transaction, now } = work;
+  return reviseRecord(work, database.Result, sent, async (result) => {
     const isNewContent = contentHash !== result.contentHash;
 
     if (isNewContent) {
-      const timezone = await zoneOf(work, content, context.settings);
+      const timezone = await zoneOf(work, content);
       result.set({
         ...content,
         contentHash,

@@ -3,7 +3,7 @@ import { listOf } from '../http/answers.js';
 import { id, idInPath, optional } from '../http/fields.js';
 import { pageQuery, wholeList } from '../http/paging.js';
 import { orNotFound } from '../http/problem.js';
-import { revisionAnswer } from '../profile/reviseRecord.js';
+import { revisionRoute } from '../profile/reviseRecord.js';
 import { openAttachment, sendAttachment } from './attachments.js';
 import { publishResult } from './publish.js';
 import { publishedResult } from './publishedResult.js';
@@ -78,15 +78,10 @@ export const resultRoutes = [
     handle: ({ patientId, params }, { database }) => openAttachment(database, patientId, params),
     send: sendAttachment,
   },
-  {
-    method: 'put',
+  revisionRoute({
     path: '/clinic/results/:id',
-    access: 'clinic',
     summary: 'Publish, hold back, correct or withdraw a result',
-    params: idInPath,
     body: publishedResult,
-    answer: revisionAnswer,
-    errors: ['patient_changed'],
-    handle: ({ params, body }, context) => publishResult(context, { ...body, ...params }),
-  },
+    store: publishResult,
+  }),
 ];
