@@ -40,6 +40,10 @@ sweep.start();
 logger.info({ port: listener.address().port }, 'Listening');
 
 async function shutDown() {
+  // A connection that is kept alive and busy would otherwise never end.
+  listener.prependListener('request', (request, response) =>
+    response.setHeader('Connection', 'close'),
+  );
   await Promise.all([once(listener.close(), 'close'), sweep.stop()]);
   await database.close();
 }

@@ -7,6 +7,7 @@ import { healthRoute } from './database/healthRoute.js';
 import { deletionRoutes } from './deletion/routes.js';
 import { fhirRoute } from './fhir/route.js';
 import { homeRoute } from './home/route.js';
+import { housekeepingJob } from './jobs/housekeeping.js';
 import { mailJob } from './notifications/mail.js';
 import { notificationRoutes } from './notifications/routes.js';
 import { paymentJob } from './payments/checkout.js';
@@ -53,4 +54,5 @@ export const jobs = [
   paymentJob,
   refundJob,
   deadlineJob,
+  housekeepingJob,
 ];

@@ -26,7 +26,7 @@ export function createApiClient(url, token) {
     const request = supertest(url)[method](path);
     request.set({ ...(token && { Authorization: `Bearer ${token}` }), ...headers });
     const response = await (method === 'get' ? request.query(data) : request.send(data));
-    assertDocumented(method, path, response);
+    assertDocumented(method, path.split('?')[0], response);
     return response;
   };
   return Object.fromEntries(

@@ -1,15 +1,17 @@
 import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
-import { fileURLToPath } from 'node:url';
 import { createPortalStandIn } from '@arnika/dev/portalStandIn';
 import express from 'express';
 import { SMTPServer } from 'smtp-server';
 import { createScratchDatabase } from './scratchDatabase.js';
 
-const ENTRY = fileURLToPath(new URL('../../server/index.js', import.meta.url));
+const ROOT = new URL('../..', import.meta.url);
+const { scripts } = JSON.parse(readFileSync(new URL('package.json', ROOT)));
+const AS_NPM_START = scripts.start.split('node ')[1].split(' ');
 
 async function servePortal(portal, key) {
   const app = express().use(express.json(), (request, response, next) =>
@@ -82,8 +84,8 @@ export async function startSurroundings() {
 }
 
 /** Runs the production entry in a process of its own. If it stops at once, its message is thrown. */
-export async function startProductionServer(env, entry = ENTRY) {
-  const child = spawn(process.execPath, [entry], { env });
+export async function startProductionServer(env, nodeArguments = AS_NPM_START) {
+  const child = spawn(process.execPath, nodeArguments, { env, cwd: ROOT });
   const complaint = text(child.stderr);
   const exit = once(child, 'exit');
 

@@ -31,6 +31,7 @@ export const catalogueRoutes = [
     path: '/cities',
     access: 'patient',
     summary: 'List the cities that have a facility',
+    isImpersonal: true,
     answer: listOf(cityShape),
     async handle(input, { database }) {
       const facilities = await database.Facility.findAll({ attributes: ['id'], include: 'city' });

@@ -12,7 +12,7 @@ export function isOutage(error) {
   return (
     error instanceof ConnectionError ||
     /^(08|53|57|ECONN|EPIPE)/.test(code) ||
-    // pg gives a cut connection no code.
-    /^Connection terminated|is not queryable$/.test(message)
+    // pg gives a cut or silent connection no code.
+    /^Connection terminated|^Query read timeout|is not queryable$/.test(message)
   );
 }

@@ -6,6 +6,7 @@ export const healthRoute = {
   path: '/health',
   access: 'anyone',
   summary: 'Answer 200 while the database does',
+  isImpersonal: true,
   answer: z.object({ status: z.literal('ok') }),
   async handle(input, { database }) {
     await database.sequelize.authenticate().catch((cause) => {

@@ -13,7 +13,6 @@ export const migrate = (sequelize) =>
     const query = async (sql, bind) => (await sequelize.query(sql, { bind, transaction }))[0];
 
     await query(`
-      SET LOCAL statement_timeout = 0;
       SELECT pg_advisory_xact_lock(hashtext('migrations'));
       CREATE TABLE IF NOT EXISTS migrations (name text PRIMARY KEY)`);
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { audit } from '../http/audit.js';
 import { text } from '../http/fields.js';
 import { reportsIn } from './document.js';
 import { takeReport } from './intake.js';
@@ -29,6 +30,8 @@ async function issuesOf(context, entry, position, source) {
       source,
       warn: (reason) => warnings.push({ verdict: 'warning', reason }),
     });
+    if (outcome.resultId)
+      audit(context.logger, fhirRoute, {}, { answer: { id: outcome.resultId } });
     return [outcome, ...warnings].map((each) => issueOf(subject, each));
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;

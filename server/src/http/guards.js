@@ -4,6 +4,8 @@ import { hashOf } from '../sign-in/tokens.js';
 import { spendPoint } from './limits.js';
 import { Problem } from './problem.js';
 
+const KB = 1024;
+
 const bearerOf = (request) => request.get('Authorization')?.match(/^Bearer +(.+)$/i)?.[1] ?? '';
 
 /** What each route's `access` means. `admit` refuses a request, or returns who is calling. */
@@ -31,10 +33,10 @@ export function createGuards({ database, clock, limits, settings }) {
   }
 
   return {
-    anyone: { admit() {}, bodyLimit: '16kb' },
+    anyone: { admit() {}, bodyLimit: 16 * KB },
     // An expired token may still sign its session out.
     tokenHolder: { admit: identify },
-    patient: { admit: admitPatient, bodyLimit: '16kb' },
-    clinic: { admit: admitClinic, bodyLimit: '32mb' },
+    patient: { admit: admitPatient, bodyLimit: 16 * KB },
+    clinic: { admit: admitClinic, bodyLimit: 32 * 1024 * KB },
   };
 }

@@ -1,5 +1,6 @@
-import express from 'express';
+import { audit } from './audit.js';
 import { refuseFields } from './problem.js';
+import { readBody } from './readBody.js';
 
 const REQUEST_PARTS = ['params', 'query', 'headers', 'body'];
 
@@ -18,11 +19,23 @@ function validate(schema, request, part) {
   return data;
 }
 
+async function handleAndAudit(route, input, context) {
+  try {
+    const answer = await route.handle(input, context);
+    audit(context.logger, route, input, { answer });
+    return answer;
+  } catch (error) {
+    audit(context.logger, route, input, { refusal: error.status ?? 500 });
+    throw error;
+  }
+}
+
 /**
  * A route is `{method, path, access, summary, handle}`, with a schema for each part of the request
  * that it reads. `answer` is the schema of what `handle` returns: without one the status is 204.
  * `errors` lists its own codes for the OpenAPI document. A route that answers anything else has its
- * own `send(response, answer)`, and names the media types that it `produces`.
+ * own `send(response, answer)`, and names the media types that it `produces`. Each call is logged,
+ * unless the route `isImpersonal`.
  */
 export function mountRoutes(app, routes, guards, context) {
   for (const route of routes) {
@@ -35,19 +48,16 @@ export function mountRoutes(app, routes, guards, context) {
       next();
     }
 
-    const parser = route.readsText ? express.text : express.json;
-    const readBody = route.body ? parser({ limit: bodyLimit, type: () => true }) : [];
-
     async function respond(request, response) {
       const input = { ...response.locals.caller };
       for (const part of parts) input[part] = validate(route[part], request, part);
 
-      const answer = await route.handle(input, context);
+      const answer = await handleAndAudit(route, input, context);
       if (route.send) await route.send(response, answer);
       else if (route.answer) response.status(route.status ?? 200).json(answer);
       else response.status(204).end();
     }
 
-    app[route.method](route.path, guard, readBody, respond);
+    app[route.method](route.path, guard, readBody(route, bodyLimit), respond);
   }
 }

@@ -18,6 +18,7 @@ import { slotShape } from './shapes.js';
 const searchRoute = ({ search, present = wholeList, ...route }) => ({
   method: 'get',
   access: 'patient',
+  isImpersonal: true,
   query: withFilters(cityAndType),
   errors: ['not_found'],
   ...route,
@@ -61,6 +62,7 @@ export const slotSearchRoutes = [
     path: '/slots/filters',
     access: 'patient',
     summary: 'List the doctors and facilities that a search can be narrowed to',
+    isImpersonal: true,
     query: z.object(cityAndType),
     answer: z.object({ doctors: z.array(doctorShape), facilities: z.array(facilityShape) }),
     handle: ({ query }, { database, clock }) => findFilterChoices(database, query, clock.now()),
@@ -70,6 +72,7 @@ export const slotSearchRoutes = [
     path: '/consultation-types',
     access: 'patient',
     summary: 'List the types offered in a city, each with its earliest slot',
+    isImpersonal: true,
     query: z.object({ cityId: id }),
     answer: listOf(consultationTypeShape.extend({ earliest: slotShape.nullable() })),
     async handle({ patientId, query: { cityId } }, { database, clock }) {

@@ -1,0 +1,1 @@
+INSERT INTO jobs (kind, key, payload, due_at) VALUES ('housekeeping', 'hourly', '{}', '-infinity');
