@@ -17,6 +17,9 @@ export const paged = (queryKey, fetchPage) => ({
   select: flattenPages,
 });
 
+export const fetchMore = (query) =>
+  query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage();
+
 function flattenPages({ pages }) {
   return pages.flatMap((page) => page.items);
 }

@@ -1,23 +1,32 @@
 import { MINUTE } from '@arnika/rules/time';
 import { client, itemsOf } from './client';
+import { paged } from './queries';
 
 // A search is `{cityId, typeId, appointmentId?}` with any of the filters.
 
 export const SLOTS = ['slots'];
 
+const fetchSearch = (path, search) =>
+  client.get(path, { params: { ...search, weekdays: search.weekdays?.join() } });
+
 const searchQuery = (path, pick) => (search) => ({
   queryKey: [...SLOTS, path, search],
-  queryFn: () =>
-    client.get(path, { params: { ...search, weekdays: search.weekdays?.join() } }).then(pick),
+  queryFn: () => fetchSearch(path, search).then(pick),
   gcTime: MINUTE,
 });
 
 export const typesQuery = searchQuery('/consultation-types', itemsOf);
 export const earliestQuery = searchQuery('/slots/earliest', ({ slot }) => slot);
 export const elsewhereQuery = searchQuery('/slots/elsewhere', itemsOf);
-export const freeDaysQuery = searchQuery('/slots/days', itemsOf);
 export const slotsOfDayQuery = searchQuery('/slots', itemsOf);
 export const filterChoicesQuery = searchQuery('/slots/filters');
+
+export const freeDaysQuery = (search) => ({
+  ...paged([...SLOTS, 'days', search], (cursor) =>
+    fetchSearch('/slots/days', { ...search, cursor, limit: 10 }),
+  ),
+  gcTime: MINUTE,
+});
 
 export const citiesQuery = {
   queryKey: ['cities'],

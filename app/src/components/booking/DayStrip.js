@@ -3,7 +3,7 @@ import { CARD_SHADOW, radius, space, themedSheet } from '../../constants/theme';
 import { format } from '../../utils/dates';
 import { Text, Touchable } from '../common';
 
-export function DayStrip({ days, chosenDay, onChoose }) {
+export function DayStrip({ days, chosenDay, onChoose, onEndReached }) {
   const styles = useStyles();
 
   function renderDay({ item: { day, count } }) {
@@ -38,6 +38,8 @@ export function DayStrip({ days, chosenDay, onChoose }) {
       data={days}
       keyExtractor={({ day }) => day}
       renderItem={renderDay}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={0.5}
       style={styles.strip}
       contentContainerStyle={styles.days}
     />

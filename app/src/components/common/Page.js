@@ -3,6 +3,7 @@ import { FlatList, RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
 import { GENERAL_FAILURE } from '../../constants/wording';
 import { useIsOffline } from '../../hooks/useSession';
+import { fetchMore } from '../../services/queries';
 import { Button } from './Button';
 import { Down } from './Layout';
 import { Notice } from './Notice';
@@ -58,7 +59,6 @@ export function Page({ queries = [], children, ...props }) {
 /** A `Page` for a long list. A row that is a string is a heading. */
 export function ListPage({ queries, rows, renderRow, header, footer, empty, onEndReached }) {
   const { notice, scrolling } = useRefreshing(queries);
-  const [{ hasNextPage, isFetching, fetchNextPage }] = queries;
 
   return (
     <FlatList
@@ -84,7 +84,7 @@ export function ListPage({ queries, rows, renderRow, header, footer, empty, onEn
       }
       ListEmptyComponent={empty}
       ListFooterComponent={footer}
-      onEndReached={onEndReached ?? (() => hasNextPage && !isFetching && fetchNextPage())}
+      onEndReached={onEndReached ?? (() => fetchMore(queries[0]))}
       windowSize={5}
     />
   );

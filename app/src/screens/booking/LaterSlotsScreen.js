@@ -5,8 +5,9 @@ import { DayStrip } from '../../components/booking/DayStrip';
 import { DoctorTimes } from '../../components/booking/DoctorTimes';
 import { ZoneNote } from '../../components/booking/SlotFacts';
 import { EmptyState, FailureNotice, Foot, Loaded, Page, Text } from '../../components/common';
-import { useScreenQuery } from '../../hooks/useScreenQuery';
+import { useScreenPages, useScreenQuery } from '../../hooks/useScreenQuery';
 import { useHold } from '../../hooks/useSlots';
+import { fetchMore } from '../../services/queries';
 import { freeDaysQuery, slotsOfDayQuery } from '../../services/slots';
 import { startOf } from '../../utils/dates';
 import { groupBy } from '../../utils/groupBy';
@@ -35,7 +36,7 @@ function TimesOfDay({ slots, ...choice }) {
 
 export function LaterSlotsScreen({ navigation, route }) {
   const { search, day } = route.params;
-  const days = useScreenQuery(freeDaysQuery(search));
+  const days = useScreenPages(freeDaysQuery(search));
   const slots = useScreenQuery(slotsOfDayQuery({ ...search, day }));
   const hold = useHold(search);
   const [chosenId, setChosenId] = useState();
@@ -48,6 +49,7 @@ export function LaterSlotsScreen({ navigation, route }) {
           <Page queries={[days, slots]}>
             <DayStrip
               days={freeDays}
+              onEndReached={() => fetchMore(days)}
               chosenDay={day}
               onChoose={(another) => navigation.setParams({ day: another })}
             />
