@@ -55,12 +55,15 @@ export async function installApp(page, apiUrl) {
     },
 
     /** Opens the app, signs in for the first time, and waits for the first sync. */
-    async signIn({ account }, { biometrics = false, screenLock = false } = {}) {
+    async signIn(
+      { account },
+      { biometrics = false, screenLock = false, waitsForSync = true } = {},
+    ) {
       await phone.open();
       await phone.enterPassword(account);
       if (screenLock) await find('switch', /screen lock/).click();
       await phone.tap(biometrics ? 'Enable biometrics' : 'Not now');
-      await expect.poll(phone.rawStorage).toMatch(/syncedAt\\":\d/);
+      if (waitsForSync) await expect.poll(phone.rawStorage).toMatch(/syncedAt\\":\d/);
       phone.taps = 0;
     },
 

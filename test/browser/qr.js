@@ -1,7 +1,7 @@
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 
-const GREY_LEVEL_BYTES = 4;
+const BYTES_A_PIXEL = 4;
 
 /** Reads the QR in a screenshot, as a scanner would: its text, and its white margin in modules. */
 export async function scanScreen(page) {
@@ -13,8 +13,7 @@ export async function scanScreen(page) {
 
   const { topLeftCorner: start, bottomRightCorner: end } = code.location;
   const moduleSize = (end.x - start.x) / (17 + 4 * code.version);
-  const isWhite = (x, y) =>
-    data[(Math.round(y) * width + Math.round(x)) * GREY_LEVEL_BYTES] === 255;
+  const isWhite = (x, y) => data[(Math.round(y) * width + Math.round(x)) * BYTES_A_PIXEL] === 255;
   const [middleX, middleY, reach] = [
     (start.x + end.x) / 2,
     (start.y + end.y) / 2,

@@ -1,11 +1,9 @@
 import { readFile } from 'node:fs/promises';
-import { PNG } from 'pngjs';
 import { expect, february, ok, test } from '../browser/fixtures.js';
+import { scanNamed } from '../browser/furnish.js';
 import { attached, pdfOf, ultrasoundOn } from '../support/sampleRecords.js';
 
 const PDF = pdfOf('A report that says something private');
-const scan = (title) =>
-  attached(PNG.sync.write(new PNG({ width: 64, height: 48 })), 'image/png', title);
 
 const savedFiles = (page) =>
   page.evaluate(async () =>
@@ -54,7 +52,7 @@ test('a PDF opens with the published bytes, offline too, until a withdrawal take
 }) => {
   const result = await clinic.addResult(patient, {
     ...ultrasoundOn('2027-01-05', '6'),
-    attachments: [attached(PDF), scan('Right lobe')],
+    attachments: [attached(PDF), scanNamed('Right lobe')],
   });
   await phone.signIn(patient, { biometrics: true });
   await phone.tap(/^Results/, /^Thyroid/);
@@ -100,7 +98,7 @@ test('a correction is new again, and replaces the text and the file on the phone
 }) => {
   const result = await clinic.addResult(patient, {
     ...ultrasoundOn('2027-01-05', '6'),
-    attachments: [scan('Wrong lobe')],
+    attachments: [scanNamed('Wrong lobe')],
   });
   await phone.signIn(patient);
   await phone.tap(/^Results/, /^Thyroid/);
@@ -151,7 +149,7 @@ test('images are swiped through, and zoomed by a double tap or a pinch', async (
 }) => {
   await clinic.addResult(patient, {
     ...ultrasoundOn('2027-01-05', '6'),
-    attachments: [scan('Right lobe'), scan('Left lobe')],
+    attachments: [scanNamed('Right lobe'), scanNamed('Left lobe')],
   });
   await phone.signIn(patient);
   await phone.tap(/^Results/, /^Thyroid/, 'Image: Right lobe');

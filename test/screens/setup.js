@@ -11,6 +11,13 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// jest-expo mocks the native modules of iOS. These exist on Android alone.
+Object.assign(globalThis.expo.modules, {
+  ExpoIntentLauncher: {},
+  ExpoNotificationChannelManager: { setNotificationChannelAsync: async () => null },
+  ExpoNotificationChannelGroupManager: {},
+});
+
 let complaints;
 
 beforeEach(() => {

@@ -35,6 +35,7 @@ export async function startClinic({ takesPayment = true, ...settings } = {}) {
     url,
     sweep,
     log,
+    accounts,
     /** Does the work that is due, and the work that it causes. */
     settle: () => sweep.runDue().then(sweep.runDue).then(sweep.runDue),
     mailTo: (address) => mailbox.filter(({ to }) => to === address),

@@ -13,7 +13,15 @@ const ROOT = new URL('../..', import.meta.url);
 const { scripts } = JSON.parse(readFileSync(new URL('package.json', ROOT)));
 const AS_NPM_START = scripts.start.split('node ')[1].split(' ');
 
-async function servePortal(portal, key) {
+export async function listenOnLoopback(app) {
+  const listener = app
+    .use((error, request, response, _next) => response.sendStatus(500))
+    .listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  return listener;
+}
+
+function servePortal(portal, key) {
   const app = express().use(express.json(), (request, response, next) =>
     request.get('Authorization') === `Bearer ${key}` ? next() : response.sendStatus(403),
   );
@@ -25,10 +33,7 @@ async function servePortal(portal, key) {
     const account = await portal.findAccount(request.params.identityId);
     response.status(account ? 200 : 404).json(account);
   });
-  app.use((error, request, response, _next) => response.sendStatus(500));
-  const listener = app.listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  return listener;
+  return listenOnLoopback(app);
 }
 
 async function serveMail(mailer) {

@@ -1,6 +1,12 @@
 function recordsIn({ params, body }, answer) {
-  const listed = (answer?.count ? body.items : answer?.items) ?? [];
-  const records = [params, answer, answer?.nextAppointment, answer?.payment, ...listed];
+  const listed = body?.items ?? answer?.items;
+  const records = [
+    params,
+    answer,
+    answer?.nextAppointment,
+    answer?.payment,
+    ...(params?.id ? [] : (listed ?? [])),
+  ];
   return [
     ...new Set([...records.map((record) => record?.id), params?.attachmentId].filter(Boolean)),
   ];

@@ -141,6 +141,12 @@ async function checkHistory(slotsPlanned, steps) {
     assert.equal((await patient.earliest(search))?.id, expected[0]?.id);
 
     const days = await patient.list('/slots/days', search);
+    const page = (await patient.get('/slots/days', { ...search, limit: 2 })).body;
+    const rest = page.nextCursor
+      ? await patient.list('/slots/days', { ...search, cursor: page.nextCursor })
+      : [];
+    assert.deepEqual([...page.items, ...rest], days);
+
     const slotsByDay = await Promise.all(
       days.map(({ day }) => patient.list('/slots', { ...search, day })),
     );

@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { findOwnVisit } from '../booking/visits.js';
 import { consultationTypeShape, doctorShape, facilityShape } from '../catalogue/shapes.js';
 import { aDate, listOf, pickerOf } from '../http/answers.js';
-import { date, id } from '../http/fields.js';
-import { wholeList } from '../http/paging.js';
+import { date, id, optional } from '../http/fields.js';
+import { limit, wholeList } from '../http/paging.js';
 import { cityAndType, withFilters } from './filters.js';
 import { findFilterChoices, findTypesOffered } from './offerings.js';
 import {
@@ -11,11 +11,12 @@ import {
   EARLIEST_OF_EACH_TYPE,
   EARLIEST_SLOT,
   FREE_DAYS,
+  NEXT_FREE_DAYS,
   SLOTS_OF_DAY,
 } from './search.js';
 import { slotShape } from './shapes.js';
 
-const searchRoute = ({ search, present = wholeList, ...route }) => ({
+const searchRoute = ({ search, pagedSearch, present = wholeList, ...route }) => ({
   method: 'get',
   access: 'patient',
   isImpersonal: true,
@@ -24,7 +25,11 @@ const searchRoute = ({ search, present = wholeList, ...route }) => ({
   ...route,
   async handle({ patientId, query }, { database, clock }) {
     if (query.appointmentId) await findOwnVisit({ database }, patientId, query.appointmentId);
-    return present(await database.run(search, { ...query, patientId, now: clock.now() }));
+    const values = { ...query, patientId, now: clock.now() };
+    return present(
+      await database.run(query.limit || query.cursor ? pagedSearch : search, values),
+      query,
+    );
   },
 });
 
@@ -40,8 +45,14 @@ export const slotSearchRoutes = [
   }),
   searchRoute({
     path: '/slots/days',
-    summary: 'List the days that have a free slot',
+    summary: 'List the days that have a free slot: all of them, or `limit` at a time',
     search: FREE_DAYS,
+    pagedSearch: NEXT_FREE_DAYS,
+    query: withFilters({ ...cityAndType, limit: optional(limit.unwrap()), cursor: optional(date) }),
+    present: (days, query) => ({
+      items: days.splice(0, query.limit ?? Infinity),
+      nextCursor: days[0]?.day ?? null,
+    }),
     answer: listOf(z.object({ day: aDate, count: z.int() })),
   }),
   searchRoute({
