@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { listOf } from '../http/answers.js';
 import { amountMinor, id, idInPath, instant, optional, text } from '../http/fields.js';
 import { pageQuery } from '../http/paging.js';
-import { withPatientLocked } from '../profile/withPatientLocked.js';
+import { withOpenPatientLocked } from '../profile/withPatientLocked.js';
 import { bookVisit } from './book.js';
 import { cancelVisit } from './cancel.js';
 import { moveVisit } from './move.js';
@@ -25,7 +25,7 @@ const chosenSlot = z.object({
 });
 
 const changeOwnVisit = (change) => (input, context) =>
-  withPatientLocked(context, input.patientId, async (work) => {
+  withOpenPatientLocked(context, input.patientId, async (work) => {
     const visit = await findOwnVisit(work, input.patientId, input.params.id);
     return change(work, visit, input.body);
   });
@@ -44,7 +44,7 @@ export const appointmentRoutes = [
     answer: appointmentShape,
     errors: BOOKING_ERRORS,
     handle: ({ patientId, headers, body }, context) =>
-      withPatientLocked(context, patientId, (work) =>
+      withOpenPatientLocked(context, patientId, (work) =>
         bookVisit(work, { ...body, idempotencyKey: headers['idempotency-key'] }),
       ).then(presentVisit),
   },

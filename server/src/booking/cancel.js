@@ -14,7 +14,10 @@ export async function cancelVisit(work, visit, { reason, actor, tell = tellOfCan
     where: { patientId: visit.patientId, appointmentId: visit.id },
     transaction,
   };
-  await database.Claim.destroy({ where: { slotId: visit.slotId }, transaction });
+  await database.Claim.destroy({
+    where: { slotId: visit.slotId, appointmentId: visit.id },
+    transaction,
+  });
   await database.Claim.scope('holds').destroy(ofThisVisit);
   await database.Watch.destroy(ofThisVisit);
   const cancelled = await saveAndBalance(work, visit, {

@@ -49,7 +49,8 @@ export async function moveVisit(work, visit, request) {
   requireChangeable(visit, work.now, request.actor);
   const slot = await requireBookable(work, { ...request, moving: visit });
 
-  const isForThisMove = (open) => open.moveSlotId === slot.id && !isByClinic;
+  const isForThisMove = (open) =>
+    open.moveSlotId === slot.id && open.movePriceMinor === slot.priceMinor && !isByClinic;
   const open = await keepOpenPayment(
     work,
     visit,
@@ -85,8 +86,8 @@ export async function completePaidMove(work, visit, payment) {
       async () => {
         requireChangeable(visit, payment.createdAt);
         const slot = await requireBookable(work, wish);
-        await releaseProtectedSlot(work, payment);
-        return relocate(work, visit, slot);
+        // Changing a slot drops its protection, and the patient did not choose the changed one.
+        return (await releaseProtectedSlot(work, payment)) ? relocate(work, visit, slot) : null;
       },
     );
   } catch (error) {

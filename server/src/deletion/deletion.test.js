@@ -46,3 +46,15 @@ test('a deletion leaves no contact detail in any table, keeps the records, and l
   );
   assert.deepEqual(await Promise.all(counts), [1, 1, 0, 0]);
 });
+
+test('an edit or a sign-in that races the erasure does not outlive it', async () => {
+  for (const patient of await clinic.addPatients(8)) {
+    await Promise.all([
+      decide(await request(patient), 'done'),
+      patient.patch('/profile', { street: 'Tajna 7' }),
+      clinic.anyone.post('/auth/login', patient.account),
+    ]);
+    assert.equal((await clinic.database.Patient.findByPk(patient.id)).street, null);
+    assert.equal(await clinic.database.Session.count({ where: { patientId: patient.id } }), 0);
+  }
+});

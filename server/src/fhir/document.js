@@ -9,7 +9,7 @@ const MAX_REPORTS = 10_000;
 // This cannot match inside a string, where quotes are escaped.
 const DECIMAL_VALUE = /([{,]\s*"value"\s*:\s*)(-?\d+(?:\.\d+)?(?:[eE][+-]?\d+)?)/g;
 
-const RESTFUL = /^(.*\/)?([A-Z][A-Za-z]+\/[^/]+)$/;
+const RESTFUL = /^([^?]*\/)?([A-Z][A-Za-z]+\/[^/?]+)$/;
 
 const notFhir = (reason) => refuseFields([['body', reason]]);
 const listIn = (value) => (Array.isArray(value) ? value : []);
@@ -31,6 +31,7 @@ function file(index, key, entry) {
 function collect({ resource, fullUrl }, indexes, reports) {
   if (resource.resourceType === 'Bundle') {
     if (indexes.length > MAX_DEPTH) notFhir(`Bundles may be nested ${MAX_DEPTH} deep`);
+    if (!Array.isArray(resource.entry ?? [])) notFhir("A Bundle's entry must be a list");
     const inside = [new Map(), ...indexes];
     for (const item of listIn(resource.entry))
       if (isResource(item?.resource)) collect(item, inside, reports);

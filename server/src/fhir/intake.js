@@ -7,7 +7,7 @@ import { hashOf } from '../sign-in/tokens.js';
 import { kindOf } from './kind.js';
 import { parseOrRefuse, refuse } from './refusal.js';
 import { read } from './resources.js';
-import { envelopeOf, findLast, isOlder, STAGE_OF_STATUS, STAGES } from './sequence.js';
+import { envelopeOf, findByKey, findLast, isOlder, STAGE_OF_STATUS, STAGES } from './sequence.js';
 import { identifiersOf, sameSubjectCheck } from './subject.js';
 import { toResult } from './toResult.js';
 
@@ -26,6 +26,8 @@ async function findPatientId(database, identifiers) {
   return matches[0]?.id;
 }
 
+const endingWith = (latest, earlier = []) => [...earlier.filter((each) => each !== latest), latest];
+
 /** Stores a result or, with none, withdraws it, unless a later message has been here already. */
 async function apply(work, envelope, result) {
   const { database, transaction, patient } = work;
@@ -34,17 +36,17 @@ async function apply(work, envelope, result) {
     refuse('it was stored for another patient, and cannot change hands');
   if (last && isOlder(envelope, last)) return { verdict: 'outdated' };
 
-  const id = last?.resultId ?? envelope.resultId;
-  if (result) await publishResult(work, { ...result, id });
-  else await database.Result.update({ published: false }, { where: { id }, transaction });
+  const id = last?.resultId ?? envelope.key;
+  // A repeat is not published again, which would undo a withdrawal made through the plain API.
+  const isRepeat = last?.messageHashes.at(-1) === envelope.hash;
+  if (!result) await database.Result.update({ published: false }, { where: { id }, transaction });
+  else if (!isRepeat) await publishResult(work, { ...result, id });
 
   const known = Object.fromEntries(Object.entries(envelope).filter(([, value]) => value !== null));
-  const messageHashes = [
-    ...(last?.messageHashes ?? []).filter((hash) => hash !== envelope.hash),
-    envelope.hash,
-  ];
+  const messageHashes = endingWith(envelope.hash, last?.messageHashes);
+  const keys = endingWith(envelope.key, last?.keys);
   await (last ?? database.FhirReport.build())
-    .set({ ...known, resultId: id, patientId: patient.id, messageHashes })
+    .set({ ...known, resultId: id, patientId: patient.id, keys, messageHashes })
     .save({ transaction });
   return { verdict: result ? 'stored' : 'withdrawn', resultId: id };
 }
@@ -60,14 +62,12 @@ export async function takeReport(context, entry, { source, warn }) {
   if (!STAGE_OF_STATUS.has(report.status))
     return { verdict: 'passed-over', reason: `its status is ${report.status}, not final` };
 
-  const envelope = envelopeOf(entry, report, source);
+  const envelope = envelopeOf(entry, report, source, context.clock.now());
   const identifiers = identifiersOf(entry, report.subject, source);
   const patientId =
     (await findPatientId(database, identifiers)) ??
     // A withdrawal often comes stripped of all but its id.
-    (isWithdrawal
-      ? (await database.FhirReport.findByPk(envelope.resultId))?.patientId
-      : undefined) ??
+    (isWithdrawal ? (await findByKey(context, envelope))?.patientId : undefined) ??
     refuse("no patient has one of its subject's identifiers");
 
   const content = isWithdrawal
@@ -80,7 +80,7 @@ export async function takeReport(context, entry, { source, warn }) {
 
   const result =
     content && parseOrRefuse(publishedResult, { ...content, patientId, published: true }, 'result');
-  const hash = hashOf(JSON.stringify(content));
+  const hash = hashOf(JSON.stringify([envelope.stage, report.issued, content]));
   return withPatientLocked(context, patientId, (work) =>
     apply(work, { ...envelope, hash }, result),
   );

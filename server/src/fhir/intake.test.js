@@ -174,3 +174,68 @@ test('what is not FHIR is a 400, and a damaged report never stops its neighbour'
     { seed: 1, numRuns: 200, unbiased: true },
   );
 });
+
+const at = (hour) => `2027-01-20T${hour}:00:00Z`;
+const order = { identifier: [{ value: 'one order' }] };
+const corrected = (conclusion, fields) => ({ status: 'corrected', conclusion, ...fields });
+const WITHDRAWN = { status: 'entered-in-error' };
+
+for (const [story, messages, shown] of [
+  [
+    'two samples on one order stay apart',
+    [
+      order,
+      corrected('A', order),
+      { ...order, id: 'b', effectiveDateTime: at(12), conclusion: 'B' },
+    ],
+    ['B', 'A'],
+  ],
+  [
+    "a correction's new id can be withdrawn",
+    [order, corrected('B', { ...order, id: 'b' }), { id: 'b', ...WITHDRAWN }],
+    [],
+  ],
+  [
+    'an undated withdrawal outranks a late correction',
+    [{ issued: at(10) }, WITHDRAWN, corrected('B', { issued: at(11) })],
+    [],
+  ],
+  [
+    'the original, saved again later, stays corrected',
+    [{}, corrected('B', { meta: { lastUpdated: at(11) } }), { meta: { lastUpdated: at(12) } }],
+    ['B'],
+  ],
+  [
+    'a correction may restore the original',
+    [{ conclusion: 'A' }, corrected('B'), corrected('A')],
+    ['A'],
+  ],
+  [
+    'a lower version comes too late',
+    [corrected('C', { meta: { versionId: '3' } }), corrected('B', { meta: { versionId: '2' } })],
+    ['C'],
+  ],
+]) {
+  test(story, async () => {
+    const { send, conclusions } = await laboratory();
+    for (const message of messages) await send(report(message));
+    assert.deepEqual(await conclusions(), shown);
+  });
+}
+
+test("a relative's row is refused, though they share a policy number", async () => {
+  const { send } = await laboratory();
+  const family = ['anna', 'baby'].map((id) => ({
+    resourceType: 'Patient',
+    id,
+    identifier: [{ system: 'urn:example:policies', value: '1' }],
+  }));
+  assert.deepEqual(
+    await send(
+      ...family,
+      report({ result: linksTo('row') }),
+      observation('row', { subject: { reference: 'Patient/baby' } }),
+    ),
+    ['refused'],
+  );
+});

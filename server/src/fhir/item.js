@@ -1,3 +1,4 @@
+import { workOutFlag } from '../results/flags.js';
 import { codesOf, wordsOf } from './resources.js';
 
 // HL7's interpretation codes, as a flag and what the flag cannot say.
@@ -67,8 +68,9 @@ export const valueOf = (finding) =>
 
 function describe(range, show) {
   const span = spanOf(range, show);
+  const numbersInText = (range.text?.match(/\d+(\.\d+)?/g) ?? []).map(Number);
   const repeatsSpan = [range.low, range.high].every(
-    (bound) => !bound?.value || range.text?.includes(bound.value),
+    (bound) => !bound?.value || numbersInText.includes(Math.abs(bound.value)),
   );
   return repeatsSpan ? range.text : joined(', ', span, range.text);
 }
@@ -113,13 +115,16 @@ export function itemOf(finding, analyte) {
   const measured = valueOf(finding);
   const absence = finding.dataAbsentReason && `No value: ${wordsOf(finding.dataAbsentReason)}`;
   const value = measured || absence || verdict || 'No value';
+  const range = rangeOf(finding);
+  // "Abnormal" must not be answered by a "normal" of our own working out.
+  const wouldContradict = verdict && workOutFlag({ value, ...range }) === 'normal';
 
   return {
     analyte,
     value,
     unit: measured ? unitOf(finding.valueQuantity) : undefined,
-    ...rangeOf(finding),
-    flag,
+    ...range,
+    flag: flag ?? (wouldContradict ? 'none' : undefined),
     note: joined('\n', value !== verdict && verdict, ...finding.note.map(({ text }) => text)),
   };
 }

@@ -9,14 +9,15 @@ const KINDS = {
   },
   ultrasound: {
     codes: 'CUS OUS RUS VUS US 16310003 45036003 40701008 18760-9 25061-3 24558-9 25010-0 11525-3',
-    words: /ultraso|ultraschall|sonogra|[eé]ch?ogra|echo[ck]ardio|doppler|duplex/i,
+    words:
+      /ultraso|ultraschall|sonogra|[eé]ch?ogra|echo[ck]ardio|doppler|duplex (scan|study)|(carotid|venous|arterial) duplex/i,
     initials: /\bUSG?\b/,
   },
   otherExam: {
     codes: 'RAD IMG CT CTH MR NMR NMS RX XRC EC EN PF LP29684-5 LP29708-2 394914008',
     words:
       /imaging|radiolog|radiogra|x-ray|tomogra|magnetic resonance|mammogra|scintigra|angiogra/i,
-    initials: /\b(CT|MRI?|XR|DXA|PET)\b(?!\/NG)/,
+    initials: /\b(CT|MRI?|XR|DXA|PET)\b(?!\/NG|-pro)/,
   },
   paperwork: { codes: 'survey', words: /\b(note|letter|discharge summary|questionnaire)\b/i },
 };

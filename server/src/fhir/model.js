@@ -7,7 +7,10 @@ export const defineFhirReportModel = (sequelize) =>
   sequelize.define('FhirReport', {
     resultId: key(UUID),
     patientId: UUID,
+    keys: ARRAY(UUID),
     orderKey: UUID,
+    effective: TEXT,
+    versionId: INTEGER,
     issued: DATE,
     lastUpdated: DATE,
     stage: INTEGER,

@@ -42,7 +42,9 @@ export function itemsOf(observation, title, warn) {
   const isHeading =
     !hasOwnRow &&
     component.length === 0 &&
-    (hasMember.length > 0 || status === 'unknown' || name === title);
+    (hasMember.length > 0 ||
+      status === 'unknown' ||
+      (name === title && FINAL_STATUSES.includes(status)));
   if (isHeading) return comment;
   if (status === 'cancelled')
     return [{ analyte: name, value: 'Cancelled', note: wordsOf(dataAbsentReason) }];

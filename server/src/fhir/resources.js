@@ -94,3 +94,6 @@ export const wordsOf = (codeable) =>
 
 export const codesOf = (codeables) =>
   codeables.flatMap(({ coding }) => coding.map(({ code }) => code));
+
+export const effectiveTimeOf = ({ effectiveDateTime, effectiveInstant, effectivePeriod }) =>
+  effectiveDateTime ?? effectiveInstant ?? effectivePeriod?.start ?? effectivePeriod?.end;

@@ -3,15 +3,10 @@ import { filesOf, htmlAsText } from './files.js';
 import { isQuestionnaire } from './kind.js';
 import { itemsOf, observationsOf } from './observations.js';
 import { refuse } from './refusal.js';
-import { read, wordsOf } from './resources.js';
+import { effectiveTimeOf, read, wordsOf } from './resources.js';
 
 function takenAtOf(report, observations) {
-  const timeOf = (event) =>
-    event.effectiveDateTime ??
-    event.effectiveInstant ??
-    event.effectivePeriod?.start ??
-    event.effectivePeriod?.end;
-  const time = [...[report, ...observations].map(timeOf), report.issued].find((value) =>
+  const time = [...[report, ...observations].map(effectiveTimeOf), report.issued].find((value) =>
     /^\d{4}-\d\d-\d\d/.test(value),
   );
   if (!time) refuse('it has no full date');

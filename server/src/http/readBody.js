@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 import { Problem } from './problem.js';
 
 const LARGE_BYTES = 2 ** 20;
+const STALL_TIME = 10_000;
 const MAX_VALUES = 2_000_000;
 const VALUE_STARTS = Buffer.from('{[,');
 
@@ -29,6 +30,10 @@ function queueIfLarge(request, response, next) {
   if (request.get('Content-Length') < LARGE_BYTES && !request.get('Content-Encoding'))
     return next();
   return oneAtATime(() => {
+    // An upload that stalls is cut, since it holds up those behind it.
+    request
+      .setTimeout(STALL_TIME, () => request.destroy())
+      .once('end', () => request.setTimeout(0));
     if (!response.closed) next();
     return finished(response).catch(() => {});
   });

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY } from '@arnika/rules/time';
 import { clinicForThisFile, february, ok } from '@arnika/test/serverTest';
+import { housekeepingJob } from './housekeeping.js';
 
 const clinic = await clinicForThisFile();
 
@@ -25,4 +26,17 @@ test('dead sessions, lapsed holds and past slots are cleared away, and visits st
   }
   assert.deepEqual(await leftAfter(10), [2, 1, 2]);
   assert.deepEqual(await leftAfter(81), [0, 0, 1]);
+});
+
+test("cancelling an old visit does not free the slot that has taken over its slot's id", async () => {
+  const town = await clinic.addTown();
+  const [anna, bruno] = await clinic.addPatients(2);
+  const old = await ok(anna.book(await town.addSlot(february(2))));
+  clinic.clock.advance(5 * DAY);
+  await housekeepingJob.run({}, clinic);
+
+  const reused = await town.addSlot(february(20), { id: old.slotId });
+  await ok(bruno.book(reused));
+  await ok(clinic.amendAtDesk(old, { status: 'cancelled' }));
+  assert.equal((await anna.book(reused)).status, 409);
 });

@@ -5,23 +5,22 @@ import { statement } from '../database/statement.js';
 const IDLE_PAUSE = SECOND;
 // A job whose server died comes due again when its lease ends.
 const LEASE = 45 * SECOND;
-const BATCH_SIZE = 5;
 
 const retryDelay = (failures) => Math.min(2 ** failures * 2 * SECOND, HOUR);
 
 const TAKE_DUE_JOBS = statement(`
   WITH due AS MATERIALIZED (
     SELECT kind, key FROM jobs WHERE kind = $kind AND due_at <= $now
-    ORDER BY due_at LIMIT ${BATCH_SIZE} FOR UPDATE SKIP LOCKED
+    ORDER BY due_at LIMIT $batchSize FOR UPDATE SKIP LOCKED
   )
   UPDATE jobs SET due_at = $leaseEnd, lease = gen_random_uuid()
   FROM due WHERE (jobs.kind, jobs.key) = (due.kind, due.key)
   RETURNING jobs.key, payload, lease, failures`);
 
 /**
- * Does the background work. A worker is `{kind, run(payload, context), maxFailures?}`, and `run`
- * may return the time at which its job is due again. Each kind has its own loop, so that one which
- * hangs delays no other.
+ * Does the background work. A worker is `{kind, run(payload, context), batchSize?, maxFailures?}`,
+ * and `run` may return the time at which its job is due again. Each kind has its own loop, so that
+ * one which hangs delays no other.
  */
 export function createSweep(workers, context) {
   const { database, clock, logger } = context;
@@ -40,9 +39,14 @@ export function createSweep(workers, context) {
   }
 
   async function runBatch(worker) {
-    const { kind } = worker;
+    const { kind, batchSize = 5 } = worker;
     const now = clock.now();
-    const jobs = await database.run(TAKE_DUE_JOBS, { kind, now, leaseEnd: after(now, LEASE) });
+    const jobs = await database.run(TAKE_DUE_JOBS, {
+      kind,
+      batchSize,
+      now,
+      leaseEnd: after(now, LEASE),
+    });
     await Promise.all(
       jobs.map(async (job) => {
         const outcome = await attempt(worker, job);

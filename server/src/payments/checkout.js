@@ -67,6 +67,8 @@ const expire = (context, { patientId, appointmentId }) =>
 
 export const paymentJob = {
   kind: PAYMENT_JOB,
+  // These mostly wait, and a slow processor must not push the checks minutes apart.
+  batchSize: 50,
   async run({ id }, context) {
     const payment = await context.database.Payment.findByPk(id);
     const now = context.clock.now();

@@ -119,12 +119,12 @@ test('a dearer slot is protected for ten minutes, through Back and other holds, 
   assert.deepEqual([slotId, paymentStatus, pendingPaymentId], [visit.slotId, 'paid', null]);
 });
 
-test('a difference whose slot the clinic withdrew is refunded, and the visit stays', async () => {
+test('a difference whose slot the clinic changed meanwhile is refunded, and the visit stays', async () => {
   const { town, patient, other, visit, pay, finish, money } = await booked();
   await pay();
   const dearer = await town.addSlot(february(6), { priceMinor: 25000 });
   const { payment } = await ok(patient.move(visit, dearer));
-  await ok(clinic.delete(`/clinic/slots/${dearer.id}`));
+  await town.addSlot(february(9), { id: dearer.id, priceMinor: 25000 });
   await finish(payment);
   await wait(0);
   assert.deepEqual(await money(), { charges: [20000, 5000], refunded: 5000 });

@@ -30,9 +30,10 @@ export async function recordPayment(work, visit, { lifetime, ...terms }) {
   return payment;
 }
 
+/** Returns whether the payment was still protecting a slot. */
 export async function releaseProtectedSlot({ database, transaction }, { id, moveSlotId }) {
-  if (moveSlotId)
-    await database.Claim.destroy({ where: { slotId: moveSlotId, paymentId: id }, transaction });
+  const where = { slotId: moveSlotId, paymentId: id };
+  return moveSlotId !== null && (await database.Claim.destroy({ where, transaction })) > 0;
 }
 
 export async function setAside(work, payment) {

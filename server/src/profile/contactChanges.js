@@ -25,9 +25,25 @@ const FOLLOW_PHONE = statement(`
   WHERE patient.id = patient_id AND patient.id = ANY ($patientIds) AND patient.phone IS NOT NULL
     AND callback_phone IS NOT NULL AND start_at > $now AND status = ANY ($statuses)`);
 
-/** Points these patients' upcoming telephone consultations at their new numbers. */
-export const redirectCalls = ({ database, transaction, now }, patientIds) =>
-  database.run(FOLLOW_PHONE, { patientIds, now, statuses: ACTIVE_STATUSES }, transaction);
+const alarmsOf = ({ before, after }) =>
+  Object.entries(ALARMING)
+    .filter(([field]) => before.email && before[field] !== after[field])
+    .map(([, name]) => ({
+      to: before.email,
+      patientId: after.id,
+      title: `Your ${name} was changed`,
+      body: `The ${name} in your Arnika profile was changed. If you did not ask for that, please contact reception now.`,
+    }));
+
+/** Points upcoming telephone consultations at new numbers, and tells old e-mail addresses. */
+export async function followContactChanges(work, patients) {
+  const { database, transaction, now } = work;
+  const patientIds = patients
+    .filter(({ before, after }) => before.phone !== after.phone)
+    .map(({ after }) => after.id);
+  await database.run(FOLLOW_PHONE, { patientIds, now, statuses: ACTIVE_STATUSES }, transaction);
+  await mailPatients(work, patients.flatMap(alarmsOf));
+}
 
 /** Saves a patient's own edits, and tells the clinic and the old e-mail address of them. */
 export async function saveContactEdits(work, patient) {
@@ -35,7 +51,7 @@ export async function saveContactEdits(work, patient) {
   const edited = Object.keys(CONTACT_GROUPS).filter((group) =>
     CONTACT_GROUPS[group].some((field) => patient.changed(field)),
   );
-  const to = patient.previous('email');
+  const before = { phone: patient.previous('phone'), email: patient.previous('email') };
 
   const edits = Object.fromEntries(edited.map((group) => [group, now]));
   await patient
@@ -43,15 +59,6 @@ export async function saveContactEdits(work, patient) {
     .save({ transaction });
   if (edited.length === 0) return;
 
-  if (edited.includes('phone')) await redirectCalls(work, [patient.id]);
+  await followContactChanges(work, [{ before, after: patient }]);
   await recordChange(work, 'patient.contact_changed', presentPatient(patient));
-  const alarms = edited
-    .filter((group) => to && ALARMING[group])
-    .map((group) => ({
-      to,
-      patientId: patient.id,
-      title: `Your ${ALARMING[group]} was changed`,
-      body: `The ${ALARMING[group]} in your Arnika profile was changed. If that was not you, please contact reception now.`,
-    }));
-  await mailPatients(work, alarms);
 }

@@ -1,14 +1,15 @@
-import { tidyContactEdits } from '@arnika/rules/contact';
+import { tidyContactEdits, tidyEmail } from '@arnika/rules/contact';
 import { spendPoint } from '../http/limits.js';
 import { refuseFields } from '../http/problem.js';
 import { saveContactEdits } from './contactChanges.js';
 import { NO_PENDING_EMAIL, sendEmailLink } from './emailLink.js';
-import { withPatientLocked } from './withPatientLocked.js';
+import { withOpenPatientLocked } from './withPatientLocked.js';
 
 export async function editContact(context, patientId, typed) {
-  if (typed.email) await spendPoint(context.limits.emailChanges, patientId);
+  if (typed.email && tidyEmail(typed.email))
+    await spendPoint(context.limits.emailChanges, patientId);
 
-  return withPatientLocked(context, patientId, async (work) => {
+  return withOpenPatientLocked(context, patientId, async (work) => {
     const patient = await work.database.Patient.findByPk(patientId, {
       transaction: work.transaction,
     });

@@ -5,7 +5,7 @@ import { upsertAll } from '../database/records.js';
 import { boundedList, date, id, instant, optional, text } from '../http/fields.js';
 import { refuseFields } from '../http/problem.js';
 import { endSessions } from '../sign-in/sessions.js';
-import { CONTACT_GROUPS, NO_CONTACT, redirectCalls } from './contactChanges.js';
+import { CONTACT_GROUPS, followContactChanges, NO_CONTACT } from './contactChanges.js';
 import { contactFields } from './shapes.js';
 
 function withTidyContact(patient, context) {
@@ -72,11 +72,11 @@ export async function storePatients(work, patients) {
   }));
   await upsertAll(database.Patient, records, transaction);
 
-  const idsWithNew = (field) =>
-    records
-      .filter((record) => stored.has(record.id) && stored.get(record.id)[field] !== record[field])
-      .map((record) => record.id);
+  const updates = records
+    .map((after) => ({ before: stored.get(after.id), after }))
+    .filter(({ before }) => before);
+  const relinked = updates.filter(({ before, after }) => before.identityId !== after.identityId);
   // Whoever signed in under a patient's former login may be somebody else.
-  await endSessions(database, { patientId: idsWithNew('identityId') }, transaction);
-  await redirectCalls(work, idsWithNew('phone'));
+  await endSessions(database, { patientId: relinked.map(({ after }) => after.id) }, transaction);
+  await followContactChanges(work, updates);
 }

@@ -1,8 +1,9 @@
 import { statement } from '../database/statement.js';
-import { refuseFields } from '../http/problem.js';
+import { Problem, refuseFields } from '../http/problem.js';
 
 const LOCK_PATIENT = statement(`
-  SELECT id, phone, country FROM patients WHERE id = $patientId FOR NO KEY UPDATE`);
+  SELECT id, phone, country, closed_at IS NOT NULL AS "isClosed"
+  FROM patients WHERE id = $patientId FOR NO KEY UPDATE`);
 
 /**
  * Runs `work({database, transaction, now, patient, settings, canPayOnline})` while no other change
@@ -20,4 +21,11 @@ export const withPatientLocked = ({ database, clock, processor, settings }, pati
       settings,
       canPayOnline: Boolean(processor),
     });
+  });
+
+/** The same, for a write that must not land after the patient's data was erased. */
+export const withOpenPatientLocked = (context, patientId, work) =>
+  withPatientLocked(context, patientId, (locked) => {
+    if (locked.patient.isClosed) throw new Problem('unauthenticated');
+    return work(locked);
   });

@@ -1,4 +1,4 @@
-const VALUE = /^(<=|>=|[<>≤≥])?\s*([-+−]?)\s*([\d.,][\d.,\s]*)$/;
+const VALUE = /^(<=|>=|[<>≤≥])?\s{0,3}([-+−]?)\s{0,3}([\d.,][\d.,\s]{0,40})$/;
 
 // Each way of writing a number: its whole part, then its fraction.
 const PLAIN = /^(\d*)(?:[.,](\d+))?$/;

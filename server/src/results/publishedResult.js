@@ -8,7 +8,7 @@ const MAX_ATTACHMENT_BYTES = 15 * 2 ** 20;
 
 const item = z.object({
   analyte: text(300),
-  value: z.string('Must be text, so that "5.0" keeps its zero').pipe(text(4000)),
+  value: z.string('Must be text, so that "5.0" keeps its zero').pipe(text(100_000)),
   unit: optional(text(100)),
   refLow: optional(z.number()),
   refHigh: optional(z.number()),

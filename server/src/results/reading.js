@@ -11,7 +11,7 @@ const SUMMARY_COLUMNS = `
   result.id, patient_id AS "patientId", kind, title, taken_at AS "takenAt", sorts_at AS "sortsAt",
   result.timezone, published_at AS "publishedAt", corrected_at AS "correctedAt", version,
   is_read AS "isRead", doctor_name AS "doctorName", series, follow_up_type_id AS "followUpTypeId",
-  attachments,
+  report_text AS "reportText", attachments,
   (SELECT ${FACILITY_JSON} FROM facilities facility JOIN cities city ON city.id = facility.city_id
     WHERE facility.id = result.facility_id) AS facility`;
 
@@ -22,15 +22,16 @@ const PAGE = statement(`
   ORDER BY sorts_at DESC, id DESC LIMIT $limit`);
 
 const neighbours = (comparison, direction, limit) => `(
-  SELECT id, taken_at, sorts_at, items FROM results exam
+  SELECT id, version, taken_at, sorts_at, items FROM results exam
   WHERE exam.patient_id = result.patient_id AND exam.series = result.series
     AND exam.kind = result.kind AND exam.published
     AND (exam.sorts_at, exam.id) ${comparison} (result.sorts_at, result.id)
   ORDER BY sorts_at ${direction}, id ${direction} LIMIT ${limit})`;
 
 const ONE = statement(`
-  SELECT ${SUMMARY_COLUMNS}, conclusion, report_text AS "reportText", items, (
-    SELECT coalesce(json_agg(json_build_object('id', id, 'takenAt', taken_at, 'items', items)
+  SELECT ${SUMMARY_COLUMNS}, conclusion, items, (
+    SELECT coalesce(json_agg(
+      json_build_object('id', id, 'version', version, 'takenAt', taken_at, 'items', items)
       ORDER BY sorts_at, id), '[]')
     FROM (${neighbours('<=', 'DESC', EXAMS_EACH_SIDE + 1)}
       UNION ALL ${neighbours('>', 'ASC', EXAMS_EACH_SIDE)}) exams) AS history

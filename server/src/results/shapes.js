@@ -24,6 +24,7 @@ export const resultSummaryShape = named('ResultSummary', {
   facility: facilityShape.nullable(),
   series: maybeText,
   followUpTypeId: anId.nullable(),
+  reportText: maybeText,
   pdfPath: maybeText,
   imageCount: z.int(),
 });
@@ -31,7 +32,6 @@ export const resultSummaryShape = named('ResultSummary', {
 export const resultShape = named('Result', {
   ...resultSummaryShape.shape,
   conclusion: maybeText,
-  reportText: maybeText,
   items: z.array(
     z.object({
       id: anId,
@@ -56,6 +56,6 @@ export const resultShape = named('Result', {
   previousId: anId.nullable(),
   nextId: anId.nullable(),
   history: z
-    .array(z.object({ id: anId, takenAt, items: z.array(z.object(measurement)) }))
+    .array(z.object({ id: anId, version: z.int(), takenAt, items: z.array(z.object(measurement)) }))
     .describe('The exams of its series, oldest first: itself, and up to 20 on either side'),
 });

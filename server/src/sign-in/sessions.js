@@ -1,6 +1,7 @@
 import { after, DAY, MINUTE, SECOND } from '@arnika/rules/time';
 import { Op } from 'sequelize';
 import { statement } from '../database/statement.js';
+import { withOpenPatientLocked } from '../profile/withPatientLocked.js';
 import { familyOf, hashOf, newRefreshToken, newSecret } from './tokens.js';
 
 const ACCESS_LIFETIME = 15 * MINUTE;
@@ -33,8 +34,8 @@ async function issueAccess(database, { id: sessionId, patientId }, now, transact
   return { accessToken, expiresIn: ACCESS_LIFETIME / SECOND };
 }
 
-export const openSession = (database, patientId, now) =>
-  database.transact(async (transaction) => {
+export const openSession = (context, patientId, now) =>
+  withOpenPatientLocked(context, patientId, async ({ database, transaction }) => {
     const family = newSecret();
     const refreshToken = newRefreshToken(family);
     const session = await database.Session.create(

@@ -1,4 +1,5 @@
 import { HOUR } from '@arnika/rules/time';
+import pLimit from 'p-limit';
 import { spendPoint } from '../http/limits.js';
 import { Problem } from '../http/problem.js';
 import { presentPatient } from '../profile/shapes.js';
@@ -8,9 +9,7 @@ import { hashOf } from './tokens.js';
 const PORTAL_ANSWER_STANDS = HOUR;
 
 /** An attempt is counted before it is made, so that parallel guesses cannot outrun the count. */
-async function verifyWithPortal({ portal, limits: { passwordGuesses } }, credentials) {
-  // Hashed, since people sometimes type their password as the login.
-  const key = hashOf(credentials.login.normalize('NFKC').toLowerCase());
+async function verifyWithPortal({ portal, limits: { passwordGuesses } }, credentials, key) {
   let verdict;
   try {
     await spendPoint(passwordGuesses, key);
@@ -24,16 +23,29 @@ async function verifyWithPortal({ portal, limits: { passwordGuesses } }, credent
   return verdict.identityId;
 }
 
+const queues = new Map();
+
+// A burst of good sign-ins would pass for guesses while they are all counted, so they take turns.
+function verifyInTurn(context, credentials) {
+  // Hashed, since people sometimes type their password as the login.
+  const key = hashOf(credentials.login.normalize('NFKC').toLowerCase());
+  const queue = queues.get(key) ?? pLimit(4);
+  queues.set(key, queue);
+  return queue(verifyWithPortal, context, credentials, key).finally(() => {
+    if (queue.pendingCount === 0) queues.delete(key);
+  });
+}
+
 export async function signIn(context, credentials) {
   const { database, clock } = context;
   // Read first: a password changed while the portal answers must count as changed since sign-in.
   const now = clock.now();
-  const identityId = await verifyWithPortal(context, credentials);
+  const identityId = await verifyInTurn(context, credentials);
 
   const patient = await database.Patient.findOne({ where: { identityId } });
   if (!patient) throw new Problem('no_patient');
   if (patient.closedAt) throw new Problem('locked');
-  return { ...(await openSession(database, patient.id, now)), patient: presentPatient(patient) };
+  return { ...(await openSession(context, patient.id, now)), patient: presentPatient(patient) };
 }
 
 /** Returns when the portal last vouched for the session, or null if it no longer does. */

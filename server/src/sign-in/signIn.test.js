@@ -50,7 +50,7 @@ test('successes and portal failures do not count as guesses', async (t) => {
   const { account } = await clinic.addAccount();
   t.mock.method(clinic.portal, 'verify', () => Promise.reject(new Error('down')), { times: 11 });
   for (let n = 0; n < 11; n++) await refused(signIn(account), 'unavailable');
-  for (let n = 0; n < 11; n++) await ok(signIn(account));
+  await Promise.all(Array.from({ length: 30 }, () => ok(signIn(account))));
 });
 
 test('a refresh token works until its successor is used; after that it ends the session', async () => {

@@ -7,8 +7,11 @@ const SENT_SLOTS = `
   json_to_recordset($slots) AS sent (id uuid, "facilityId" uuid, "doctorId" uuid,
     "consultationTypeId" uuid, "startAt" timestamptz, "endAt" timestamptz, "priceMinor" integer)`;
 
+// A new price or length opens nothing, so such a slot keeps its `opened_at` and wakes no watcher.
 const LOCK_CHANGED = statement(`
-  SELECT id FROM slots slot JOIN ${SENT_SLOTS} USING (id)
+  SELECT id, CASE WHEN (facility_id, doctor_id, consultation_type_id, start_at)
+    = ("facilityId", "doctorId", "consultationTypeId", "startAt") THEN opened_at END AS "openedAt"
+  FROM slots slot JOIN ${SENT_SLOTS} USING (id)
   WHERE (facility_id, doctor_id, consultation_type_id, start_at, end_at, price_minor)
     IS DISTINCT FROM ("facilityId", "doctorId", "consultationTypeId", "startAt", "endAt", "priceMinor")
   ORDER BY id FOR UPDATE OF slot`);
@@ -16,9 +19,10 @@ const LOCK_CHANGED = statement(`
 const INSERT_MISSING = statement(`
   WITH added AS (
     INSERT INTO slots (id, facility_id, city_id, timezone, doctor_id, consultation_type_id,
-      start_at, end_at, price_minor)
+      start_at, end_at, price_minor, opened_at)
     SELECT sent.id, "facilityId", city_id, timezone, "doctorId", "consultationTypeId",
-      "startAt", "endAt", "priceMinor"
+      "startAt", "endAt", "priceMinor",
+      coalesce(($openedAt::jsonb ->> sent.id::text)::timestamptz, clock_timestamp())
     FROM ${SENT_SLOTS} JOIN facilities ON facilities.id = "facilityId"
     ON CONFLICT (id) DO NOTHING
     RETURNING consultation_type_id, facility_id, doctor_id, start_at
@@ -58,12 +62,13 @@ export async function storeSlots(work, slots) {
   await requireKnown(ConsultationType, referencesIn(slots, 'consultationTypeId'), transaction);
 
   const sent = { slots: JSON.stringify(slots) };
-  const changedIds = (await database.run(LOCK_CHANGED, sent, transaction)).map(({ id }) => id);
-  if (changedIds.length > 0) {
+  const changed = await database.run(LOCK_CHANGED, sent, transaction);
+  const openedAt = Object.fromEntries(changed.map((slot) => [slot.id, slot.openedAt]));
+  if (changed.length > 0) {
     const fields = new Map(referencesIn(slots, 'id').map(([field, id]) => [id, field]));
-    await removeLocked(work, changedIds, (id) => fields.get(id));
+    await removeLocked(work, Object.keys(openedAt), (id) => fields.get(id));
   }
-  const added = await database.run(INSERT_MISSING, sent, transaction);
+  const added = await database.run(INSERT_MISSING, { ...sent, openedAt }, transaction);
   await wakeWatches(work, added);
 }
 

@@ -141,7 +141,7 @@ async function checkHistory(slotsPlanned, steps) {
     assert.equal((await patient.earliest(search))?.id, expected[0]?.id);
 
     const days = await patient.list('/slots/days', search);
-    const page = (await patient.get('/slots/days', { ...search, limit: 2 })).body;
+    const page = (await patient.get('/slots/days', { ...search, dayCount: 2 })).body;
     const rest = page.nextCursor
       ? await patient.list('/slots/days', { ...search, cursor: page.nextCursor })
       : [];

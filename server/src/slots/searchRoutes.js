@@ -27,7 +27,7 @@ const searchRoute = ({ search, pagedSearch, present = wholeList, ...route }) => 
     if (query.appointmentId) await findOwnVisit({ database }, patientId, query.appointmentId);
     const values = { ...query, patientId, now: clock.now() };
     return present(
-      await database.run(query.limit || query.cursor ? pagedSearch : search, values),
+      await database.run(query.dayCount || query.cursor ? pagedSearch : search, values),
       query,
     );
   },
@@ -45,12 +45,16 @@ export const slotSearchRoutes = [
   }),
   searchRoute({
     path: '/slots/days',
-    summary: 'List the days that have a free slot: all of them, or `limit` at a time',
+    summary: 'List the days that have a free slot: all of them, or `dayCount` at a time',
     search: FREE_DAYS,
     pagedSearch: NEXT_FREE_DAYS,
-    query: withFilters({ ...cityAndType, limit: optional(limit.unwrap()), cursor: optional(date) }),
+    query: withFilters({
+      ...cityAndType,
+      dayCount: optional(limit.unwrap()),
+      cursor: optional(date),
+    }),
     present: (days, query) => ({
-      items: days.splice(0, query.limit ?? Infinity),
+      items: days.splice(0, query.dayCount ?? Infinity),
       nextCursor: days[0]?.day ?? null,
     }),
     answer: listOf(z.object({ day: aDate, count: z.int() })),

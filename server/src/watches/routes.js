@@ -1,12 +1,11 @@
 import { CHANGE_ERRORS } from '../booking/shapes.js';
 import { listOf } from '../http/answers.js';
 import { idInPath, instant, optional } from '../http/fields.js';
-import { wholeList } from '../http/paging.js';
-import { orNotFound } from '../http/problem.js';
-import { withPatientLocked } from '../profile/withPatientLocked.js';
+import { pageQuery } from '../http/paging.js';
+import { withOpenPatientLocked } from '../profile/withPatientLocked.js';
 import { cityAndType, withFilters } from '../slots/filters.js';
 import { watchShape } from './shapes.js';
-import { createWatch, listWatches } from './watches.js';
+import { createWatch, listWatches, stopWatch } from './watches.js';
 
 export const watchRoutes = [
   {
@@ -18,7 +17,7 @@ export const watchRoutes = [
     answer: watchShape,
     errors: ['too_many_watches', 'different_type', ...CHANGE_ERRORS],
     handle: ({ patientId, body }, context) =>
-      withPatientLocked(context, patientId, (work) => createWatch(work, body)),
+      withOpenPatientLocked(context, patientId, (work) => createWatch(work, body)),
   },
   {
     method: 'get',
@@ -26,8 +25,9 @@ export const watchRoutes = [
     access: 'patient',
     summary: "List the patient's watches",
     answer: listOf(watchShape),
-    handle: ({ patientId }, { database, clock }) =>
-      listWatches({ database, now: clock.now() }, { patientId }).then(wholeList),
+    query: pageQuery,
+    handle: ({ patientId, query }, { database, clock }) =>
+      listWatches({ database, now: clock.now() }, { patientId }, query),
   },
   {
     method: 'delete',
@@ -36,7 +36,8 @@ export const watchRoutes = [
     summary: 'Stop a watch',
     params: idInPath,
     errors: ['not_found'],
-    handle: ({ patientId, params: { id } }, { database }) =>
-      database.Watch.destroy({ where: { id, patientId } }).then(orNotFound),
+    answer: watchShape,
+    handle: ({ patientId, params: { id } }, { database, clock }) =>
+      stopWatch({ database, now: clock.now() }, { id, patientId }),
   },
 ];

@@ -3,7 +3,8 @@ import { after } from '@arnika/rules/time';
 import { Op } from 'sequelize';
 import { findOwnVisit, requireChangeable } from '../booking/visits.js';
 import { requireKnown } from '../database/records.js';
-import { Problem, refuseFields } from '../http/problem.js';
+import { findPage } from '../http/paging.js';
+import { orNotFound, Problem, refuseFields } from '../http/problem.js';
 import { startWatching } from './alerts.js';
 import { presentWatch } from './shapes.js';
 
@@ -17,14 +18,20 @@ const tiedTo = (visit, createdAt, before) => ({
   endsAt: earlierOf(after(createdAt, WATCH_LIFETIME), changeableUntil(visit.startAt)),
 });
 
-export async function listWatches({ database, transaction, now }, where) {
-  const watches = await database.Watch.findAll({
+export const listWatches = ({ database, transaction, now }, where, page = { limit: 1 }) =>
+  findPage(database.Watch, page, {
     where: { ...where, ...liveAt(now) },
     include: ['city', 'type', 'doctor', { association: 'facility', include: 'city' }],
-    order: [['createdAt', 'DESC'], 'id'],
+    by: 'createdAt',
+    direction: 'DESC',
+    present: presentWatch,
     transaction,
   });
-  return watches.map(presentWatch);
+
+export async function stopWatch(work, where) {
+  const [watch] = (await listWatches(work, where)).items;
+  await work.database.Watch.destroy({ where });
+  return orNotFound(watch);
 }
 
 async function requireCatalogued({ database, transaction }, search) {
@@ -72,7 +79,7 @@ export async function createWatch(work, { before, ...search }) {
     .set({ ...terms, endsAt: earlierOf(terms.before, terms.endsAt) })
     .save({ transaction });
   await startWatching(work, [watch]);
-  return (await listWatches(work, { id: watch.id }))[0];
+  return (await listWatches(work, { id: watch.id })).items[0];
 }
 
 /** From now on, the patient's watches of this type that match `where` look for an earlier slot. */

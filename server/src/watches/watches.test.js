@@ -62,10 +62,11 @@ test('a patient is told once a slot, and at most once an hour', async () => {
   assert.equal((await toldOf(anna, 3 * HOUR)).length, 2);
 });
 
-test('slots that were free when the watch began are no news', async () => {
+test('slots that were free when the watch began are no news, even at a new price', async () => {
   const [town, anna] = await arrive();
-  await town.addSlots(february(3), february(4));
+  const [slot] = await town.addSlots(february(3), february(4));
   await ok(watch(anna, town));
+  await clinic.publish('slots', { ...slot, priceMinor: 100 });
   assert.deepEqual(await toldOf(anna, 2 * HOUR), []);
 });
 

@@ -1,1 +1,1 @@
-INSERT INTO jobs (kind, key, payload, due_at) VALUES ('housekeeping', 'hourly', '{}', '-infinity');
+INSERT INTO jobs (kind, key, payload, due_at) VALUES ('housekeeping', 'hourly', '{}', 'epoch');
