@@ -4,7 +4,6 @@ import { USUAL_ANSWERS } from '@arnika/test/screens/samples';
 import { createTestDevice } from '@arnika/test/screens/testDevice';
 import NetInfo from '@react-native-community/netinfo';
 import { render } from '@testing-library/react-native';
-import { requireNativeModule } from 'expo';
 import { phone } from './src/device';
 import { client } from './src/services/client';
 import Arnika from '.';
@@ -13,8 +12,6 @@ test('the production entry signs in and books on its real adapters', async () =>
   client.defaults.adapter = createApiDouble(USUAL_ANSWERS).adapter;
   // jest-expo has no working AES.
   Object.assign(phone.cipher, createTestDevice().cipher);
-  // Its mock of this function is asynchronous, which the real one is not.
-  requireNativeModule('ExpoNotificationsEmitter').getLastNotificationResponse.mockReturnValue(null);
   render(<Arnika />);
   await wait();
 

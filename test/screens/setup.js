@@ -18,6 +18,12 @@ Object.assign(globalThis.expo.modules, {
   ExpoNotificationChannelGroupManager: {},
 });
 
+// Its mock of this function is asynchronous, which the real one is not.
+globalThis.expo.modules.ExpoNotificationsEmitter = Object.assign(
+  new globalThis.expo.EventEmitter(),
+  { getLastNotificationResponse: () => null },
+);
+
 let complaints;
 
 beforeEach(() => {

@@ -20,8 +20,12 @@ export const cipher = {
     return {
       seal: async (bytes, label) =>
         (await aesEncryptAsync(bytes, key, { additionalData: bytesOf(label) })).combined(),
-      open: async (bytes, label) =>
-        aesDecryptAsync(AESSealedData.fromCombined(bytes), key, { additionalData: bytesOf(label) }),
+      async open(bytes, label) {
+        const sealed = AESSealedData.fromCombined(bytes);
+        const opened = await aesDecryptAsync(sealed, key, { additionalData: bytesOf(label) });
+        // Before Android 10, zeros are left where the tag was.
+        return opened.subarray(0, bytes.length - sealed.ivSize - sealed.tagSize);
+      },
     };
   },
 };

@@ -24,6 +24,7 @@ export const display = {
 
   /** Android takes its picture for the app switcher before a cover could be drawn. */
   async hideFromSwitcher() {
-    if (Platform.OS === 'android') await preventScreenCaptureAsync();
+    // A change of text size makes a new window, and the module ignores a key that it has seen.
+    if (Platform.OS === 'android') await preventScreenCaptureAsync(String(Date.now()));
   },
 };

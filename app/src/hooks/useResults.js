@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { homeQuery } from '../services/home';
 import { resultQuery, resultsQuery } from '../services/results';
 import { sendReads } from '../session/syncResults';
+import { withCurrentHistory } from '../utils/measurements';
 import { useScreenQuery } from './useScreenQuery';
 import { useSession, useSetting } from './useSession';
 
@@ -9,7 +10,8 @@ export const useResults = () => useScreenQuery(resultsQuery);
 
 export function useResult(id) {
   const { data: summaries = [], isPending } = useResults();
-  return useScreenQuery({ ...resultQuery(id, summaries), enabled: !isPending });
+  const select = (result) => withCurrentHistory(result, summaries);
+  return useScreenQuery({ ...resultQuery(id, summaries), select, enabled: !isPending });
 }
 
 /** Returns a test of whether a result is new. One read here counts before the server has heard of it. */

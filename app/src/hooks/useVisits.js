@@ -6,7 +6,7 @@ import { watchesQuery } from '../services/watches';
 import { isUpcoming } from '../utils/visits';
 import { useAction } from './useAction';
 import { useNow } from './useNow';
-import { useScreenPages, useScreenQuery } from './useScreenQuery';
+import { useScreenQuery } from './useScreenQuery';
 
 /** With no signal the saved list grows old, so visits that have begun are left out here too. */
 export function useUpcomingVisits() {
@@ -15,7 +15,7 @@ export function useUpcomingVisits() {
   return { ...query, data: query.data?.filter((visit) => isUpcoming(visit, now)) };
 }
 
-export const usePastVisits = () => useScreenPages(pastVisitsQuery);
+export const usePastVisits = () => useScreenQuery(pastVisitsQuery);
 
 /** One visit, from whichever of its own query and the two lists heard from the server last. */
 export function useVisit(id) {
@@ -23,7 +23,7 @@ export function useVisit(id) {
   const own = useScreenQuery({ ...visitQuery(id), enabled });
   const lists = [
     useScreenQuery({ ...upcomingVisitsQuery, enabled }),
-    useScreenPages({ ...pastVisitsQuery, enabled }),
+    useScreenQuery({ ...pastVisitsQuery, enabled }),
   ];
 
   const [freshest] = [

@@ -49,3 +49,10 @@ client.interceptors.response.use(
 );
 
 export const itemsOf = ({ items }) => items;
+
+export async function fetchWholeList(path, params) {
+  const { items, nextCursor: cursor } = await client.get(path, {
+    params: { ...params, limit: 200 },
+  });
+  return cursor ? [...items, ...(await fetchWholeList(path, { ...params, cursor }))] : items;
+}

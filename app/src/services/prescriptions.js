@@ -1,16 +1,7 @@
-import { client } from './client';
+import { fetchWholeList } from './client';
 import { kept } from './queries';
 
-async function fetchScope(scope) {
-  const prescriptions = [];
-  let cursor;
-  do {
-    const page = await client.get('/prescriptions', { params: { scope, cursor, limit: 200 } });
-    prescriptions.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return prescriptions;
-}
+const fetchScope = (scope) => fetchWholeList('/prescriptions', { scope });
 
 // In an entry of their own, so that the QR waits for no history to be decrypted.
 export const toCollectQuery = kept({

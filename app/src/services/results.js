@@ -1,7 +1,11 @@
 import { client, itemsOf, REQUEST_TIMEOUT } from './client';
 import { kept } from './queries';
 
-const fetchPage = (params) => client.get('/results', { params });
+async function fetchPage(params) {
+  const { items, nextCursor } = await client.get('/results', { params });
+  // Hundreds of reports would not fit in the list's cache entry.
+  return { items: items.map(({ reportText, ...summary }) => summary), nextCursor };
+}
 
 /** Every result's summary. Pages are read only as far as the phone's copy differs from the server's. */
 export const resultsQuery = kept({
@@ -26,25 +30,23 @@ export const resultsQuery = kept({
   },
 });
 
-/** Changes whenever the result does, or an exam whose measurements it is compared with. */
-function editionOf(summary, summaries) {
-  if (!summary.series) return `${summary.version}`;
-  const exams = summaries.filter(({ series }) => series === summary.series);
-  const checksum = exams.reduce(
-    (sum, { id, version }) => sum + parseInt(id.slice(-8), 16) + version,
-    0,
-  );
-  return `${summary.version}.${exams.length}.${checksum}`;
-}
-
 export const SAVED_RESULTS = 'result';
 
-/** A result in full. It is kept under its edition in `summaries`, so an outdated copy is never shown. */
+/** A result in full. It is kept under its version in `summaries`, so an outdated copy is never shown. */
 export function resultQuery(id, summaries) {
+  const queryFn = ({ client: queryClient }) =>
+    client.get(`/results/${id}`).catch((error) => {
+      // It leaves the list at once, so that it stays gone if the signal goes before the next sync.
+      if (error.code === 'not_found')
+        queryClient.setQueryData(resultsQuery.queryKey, (all) =>
+          all?.filter((result) => result.id !== id),
+        );
+      throw error;
+    });
+
   const summary = summaries.find((result) => result.id === id);
-  const queryFn = () => client.get(`/results/${id}`);
   if (!summary) return { queryKey: ['unlisted result', id], queryFn };
-  return kept({ queryKey: [SAVED_RESULTS, id, editionOf(summary, summaries)], queryFn });
+  return kept({ queryKey: [SAVED_RESULTS, id, String(summary.version)], queryFn });
 }
 
 export const markResultRead = (id, version) =>

@@ -23,7 +23,7 @@ export const filterChoicesQuery = searchQuery('/slots/filters');
 
 export const freeDaysQuery = (search) => ({
   ...paged([...SLOTS, 'days', search], (cursor) =>
-    fetchSearch('/slots/days', { ...search, cursor, limit: 10 }),
+    fetchSearch('/slots/days', { ...search, cursor, dayCount: 10 }),
   ),
   gcTime: MINUTE,
 });

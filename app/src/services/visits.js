@@ -1,19 +1,13 @@
-import { client, itemsOf } from './client';
-import { kept, paged } from './queries';
+import { client, fetchWholeList } from './client';
+import { kept } from './queries';
 
 export const VISITS = ['visits'];
 
-export const upcomingVisitsQuery = kept({
-  queryKey: [...VISITS, 'upcoming'],
-  queryFn: () =>
-    client.get('/appointments', { params: { scope: 'upcoming', limit: 200 } }).then(itemsOf),
-});
+const visitsQuery = (scope) =>
+  kept({ queryKey: [...VISITS, scope], queryFn: () => fetchWholeList('/appointments', { scope }) });
 
-export const pastVisitsQuery = kept(
-  paged([...VISITS, 'past'], (cursor) =>
-    client.get('/appointments', { params: { scope: 'past', cursor } }),
-  ),
-);
+export const upcomingVisitsQuery = visitsQuery('upcoming');
+export const pastVisitsQuery = visitsQuery('past');
 
 export const visitQuery = (id) => ({
   queryKey: [...VISITS, id],

@@ -55,7 +55,11 @@ export function createSession(device) {
 
   // A reinstall leaves secrets with no settings, and a restore a cache with no key.
   async function resume() {
-    const [, hasKey] = await Promise.all([settings.load(), vault.open()]).catch(() => []);
+    // A keychain that throws may only be locked just now. It is asked again at unlocking.
+    const [hasKey] = await Promise.all([
+      vault.open().catch(() => true),
+      settings.load().catch(() => {}),
+    ]);
     if (hasKey && settings.get().patientId) leave('locked', 'returned');
     else await forgetPatient();
   }
@@ -81,13 +85,15 @@ export function createSession(device) {
     async signIn(credentials) {
       const askedAt = Date.now();
       const { patient, ...tokens } = await requestSession(credentials);
-      if (patient.id !== settings.get().patientId) {
+      const isReturning =
+        patient.id === settings.get().patientId && (await vault.open().catch(() => false));
+      if (!isReturning) {
         await forgetPatient();
         await vault.create();
         await settings.set({ patientId: patient.id });
       }
       credential.adopt(tokens, askedAt);
-      await enrolment.keep(tokens.refreshToken);
+      await enrolment.replace(tokens.refreshToken);
       queryClient.setQueryData(profileQuery.queryKey, patient);
       enter('open');
     },
@@ -95,12 +101,13 @@ export function createSession(device) {
     async unlockWithBiometrics() {
       const { refreshToken, outcome } = await enrolment.unlock();
       if (outcome) return store.setState({ reason: outcome });
+      await vault.open();
       credential.adopt({ refreshToken });
       return enter('open');
     },
 
     async openPharmacy() {
-      if (await device.biometrics.passScreenLock()) enter('pharmacy');
+      if ((await device.biometrics.passScreenLock()) && (await vault.open())) enter('pharmacy');
     },
 
     lock: (reason) => leave('locked', reason),

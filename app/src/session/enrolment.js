@@ -35,17 +35,25 @@ export function createEnrolment({ biometrics, cipher, storage }, settings) {
     return { outcome: 'failed' };
   }
 
+  async function enrol(currentRefreshToken) {
+    const key = await cipher.newKey();
+    if (!(await biometrics.guard(key))) return false;
+    box = await cipher.withKey(key);
+    await keep(currentRefreshToken());
+    await settings.set({ usesBiometrics: true });
+    return true;
+  }
+
   return {
     keep,
     withdraw,
+    enrol,
 
-    async enrol(currentRefreshToken) {
-      const key = await cipher.newKey();
-      if (!(await biometrics.guard(key))) return false;
-      box = await cipher.withKey(key);
-      await keep(currentRefreshToken());
-      await settings.set({ usesBiometrics: true });
-      return true;
+    /** After a password sign-in. With the guarded key unread, only a new key can store the new token. */
+    async replace(refreshToken) {
+      if (box || !settings.get().usesBiometrics) return keep(refreshToken);
+      const isEnrolled = await enrol(() => refreshToken).catch(() => false);
+      return isEnrolled || fallBackToPassword();
     },
 
     /** Prompts. Returns `{refreshToken}`, or the `{outcome}` of `device.biometrics.reveal`. */

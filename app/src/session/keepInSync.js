@@ -22,10 +22,7 @@ export function keepInSync(session) {
   async function catchUp() {
     if (isRunning || !isBehind) return;
     [isRunning, isBehind] = [true, false];
-    const hasSucceeded = await sync(session).then(
-      () => true,
-      () => false,
-    );
+    const hasSucceeded = await sync(session).catch(() => false);
     isRunning = false;
     if (hasSucceeded) catchUp();
     else isBehind = true;

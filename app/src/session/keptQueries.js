@@ -39,11 +39,11 @@ export function createQueryClient(vault) {
 
     lastStored.set(query, data);
     const name = entryNameOf(query.queryKey);
-    // No copy is better than an outdated one that passes for the latest.
-    vault
-      .write(name, data)
-      .catch(() => vault.remove(name))
-      .catch(() => {});
+    // No copy is better than an outdated one that passes for the latest. The next sync tries again.
+    vault.write(name, data).catch(() => {
+      lastStored.delete(query);
+      vault.remove(name).catch(() => {});
+    });
   });
 
   return queryClient;

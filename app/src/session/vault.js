@@ -35,6 +35,7 @@ export function createVault({ storage, keychain, cipher }) {
   return {
     /** Returns false where there is no key, as after a restore to another phone. */
     async open() {
+      if (box) return true;
       const key = await keychain.read();
       box = key && (await cipher.withKey(key));
       return Boolean(box);
@@ -56,7 +57,7 @@ export function createVault({ storage, keychain, cipher }) {
     async read(name) {
       try {
         const { length } = await keysUnder(prefixOf(name));
-        if (length === 0) return undefined;
+        if (length === 0 || !box) return undefined;
         const parts = new Map(await storage.multiGet(partKeys(name, length)));
         const sealed = partKeys(name, length)
           .map((key) => parts.get(key))

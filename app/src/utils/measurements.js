@@ -4,6 +4,18 @@ function counterpartIn(exam, { analyte, unit }) {
   return alike?.length === 1 ? alike[0] : undefined;
 }
 
+/** A saved result without the exams that were corrected or withdrawn since it was saved. */
+export function withCurrentHistory(result, summaries) {
+  const versions = new Map([...summaries, result].map(({ id, version }) => [id, version]));
+  const ifListed = (id) => (versions.has(id) ? id : null);
+  return {
+    ...result,
+    history: result.history.filter(({ id, version }) => versions.get(id) === version),
+    previousId: ifListed(result.previousId),
+    nextId: ifListed(result.nextId),
+  };
+}
+
 export const previousExamOf = ({ history, previousId }) =>
   history.find(({ id }) => id === previousId);
 

@@ -1,4 +1,4 @@
-import { previousOf, trendsOf } from './measurements';
+import { previousOf, trendsOf, withCurrentHistory } from './measurements';
 
 const exam = (id, ...values) => ({
   id,
@@ -24,4 +24,13 @@ test('a chart needs three values that are surely numbers', () => {
     );
   expect(charted('5,5 mm')).toEqual([[4, 5.5, 6]]);
   for (const unsure of ['<5 mm', '5x3 mm', '1,250 mm']) expect(charted(unsure)).toEqual([]);
+});
+
+test('a saved exam is not compared with one that was corrected or withdrawn since', () => {
+  const saved = lastOf(...[1, 2, 3, 4].map((id) => ({ ...exam(id, '5 mm'), version: 1 })));
+  const { history, previousId } = withCurrentHistory(saved, [
+    { id: 1, version: 1 },
+    { id: 2, version: 2 },
+  ]);
+  expect([history.map(({ id }) => id), previousId]).toEqual([[1, 4], null]);
 });

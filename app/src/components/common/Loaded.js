@@ -40,7 +40,8 @@ export function Loaded({ query, gone = 'This is no longer available', isInline, 
   if (!query.error)
     return (
       <ActivityIndicator
-        aria-label="Loading"
+        accessible
+        accessibilityLabel="Loading"
         size="large"
         color={colors.bright}
         style={styles.wait}

@@ -8,7 +8,7 @@ export function Toggle({ icon, label, detail, isOn, onChange, disabled }) {
   const colors = useColors();
   const control = (
     <Switch
-      aria-label={label}
+      accessibilityLabel={label}
       value={isOn}
       onValueChange={onChange}
       disabled={disabled}

@@ -10,6 +10,8 @@ import {
   tap,
 } from '@arnika/test/screens/app';
 
+import { USUAL_ANSWERS } from '@arnika/test/screens/samples';
+
 test('an empty form says what is missing, and asks the server nothing', async () => {
   const { api } = await openApp();
   await tap('Sign in');
@@ -69,4 +71,26 @@ test('the biometric sheet makes the app inactive and active again, and is not sh
   expect(device.biometrics.reveal).toHaveBeenCalledTimes(1);
   sees('Use biometrics');
   lacks('Not recognised');
+});
+
+test('a keychain that is locked at launch wipes nothing', async () => {
+  const { api, device, relaunch } = await openSignedIn();
+  jest
+    .spyOn(device.keychain, 'read')
+    .mockRejectedValueOnce(new Error('User interaction is not allowed.'));
+  api.fail('GET /profile', 'internal');
+  await relaunch();
+  sees('Anna');
+});
+
+test('after a password sign-in, biometrics open that session and not an older one', async () => {
+  const { api, device, relaunch } = await openSignedIn();
+  device.biometrics.reveal.mockResolvedValueOnce({ outcome: 'cancelled' });
+  await relaunch();
+  api.answer('POST /auth/login', { ...USUAL_ANSWERS['POST /auth/login'], refreshToken: 'newer' });
+  await enterPassword();
+  await relaunch();
+  expect(api.received('POST /auth/refresh').map(({ body }) => body.refreshToken)).toEqual([
+    'newer',
+  ]);
 });
