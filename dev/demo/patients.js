@@ -12,6 +12,8 @@ const patientOf = (identityId, firstName, lastName) => ({
 
 export const anna = {
   ...patientOf(TEST_LOGIN.identityId, 'Anna', 'Przykładowa'),
+  // She is the only login that works, so a restart undoes a deletion.
+  reopen: true,
   street: 'Lawendowa 4/7',
   city: 'Warszawa',
   postalCode: '00-001',

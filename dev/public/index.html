@@ -22,6 +22,15 @@
         display: flex;
         height: 100%;
       }
+      /* A phone detaches the screens that are not in front. Here they would stay in the focus order. */
+      [aria-hidden='true']:has([tabindex]) {
+        visibility: hidden;
+      }
+      /* A list on a screen with no layout reads its scroll position as 0, and comes back blank. */
+      [style*='display: none']:has([tabindex]) {
+        display: flex !important;
+        visibility: hidden;
+      }
       dialog {
         width: 240px;
         border: 3px dashed #92400e;

@@ -81,12 +81,13 @@ export function tidyContact(typed, storedCountry) {
   return { tidy, complaints };
 }
 
-/** The same for a patient's own edits: a new country rechecks the postal code, and phone and e-mail cannot go. */
+/** The same for a patient's own edits: a new country rechecks the postal code, and nothing is emptied. */
 export function tidyContactEdits(typed, stored) {
   const recheck = typed.country !== undefined && { postalCode: stored.postalCode };
   const { tidy, complaints } = tidyContact({ ...recheck, ...typed }, stored.country);
-  for (const field of ['phone', 'email'])
-    if (tidy[field] === null) complaints[field] = CONTACT_ADVICE[field];
+  for (const field of Object.keys(typed)) {
+    if (tidy[field] === null && stored[field]) complaints[field] ??= 'This cannot be left empty';
+  }
   return { tidy, complaints };
 }
 

@@ -197,7 +197,20 @@ test('a double tap and a lost reply book once', async ({ phone, page, patient, t
   await town.addSlots(february(3), february(4));
   await phone.signIn(patient);
   await findSlot(phone);
+  await phone.tap('Show later slots');
+  await phone.choose('09:00');
+
+  // Confirm appears where "Book this" was, under the second half of a double tap.
+  const { x, y } = await phone.find('button', 'Book this').boundingBox();
+  await phone.find('button', 'Book this').click({ trial: true });
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
   await phone.tap('Book this');
+  await expect
+    .poll(() => page.clock.runFor(20).then(() => phone.text('Held for you').count()))
+    .toBe(1);
+  await page.touchscreen.tap(x + 20, y + 20);
+  await page.clock.resume();
+  await phone.sees('Held for you for 9:58');
 
   await page.route('**/appointments', (route) => route.fetch().then(() => route.abort()), {
     times: 1,

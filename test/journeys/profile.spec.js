@@ -18,7 +18,7 @@ test('Profile validation', async ({ phone, page, patient }) => {
   expect(await ok(patient.get('/profile'))).toMatchObject({ phone: '+48601200300' });
 });
 
-test('a new e-mail address is pending until its page is confirmed, and a sync keeps what is being typed', async ({
+test('a new e-mail address is pending until its page is confirmed, and typing survives a sync and the lock', async ({
   phone,
   page,
   patient,
@@ -41,6 +41,8 @@ test('a new e-mail address is pending until its page is confirmed, and a sync ke
 
   await phone.leaveAndReturn();
   await expect(page.getByLabel('E-mail')).toHaveValue('new@example.com');
+  await page.clock.fastForward('16:00');
+  await phone.enterPassword(patient.account);
   await expect(page.getByLabel('Street and number')).toHaveValue('Half typed');
 });
 

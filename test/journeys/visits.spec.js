@@ -67,6 +67,8 @@ test('a freed slot reaches a watcher on Home, and two taps move the visit', asyn
   const other = await clinic.addPatient();
   const earlier = await ok(other.book(await town.addSlot(february(4))));
   const visit = await ok(patient.book(await town.addSlot(february(18))));
+  // Sooner still, but the patient has passed it over already.
+  await town.addSlot(february(1, '15:00'));
   await phone.signIn(patient);
   await phone.tap(/Next visit/, /Tell me if an earlier slot opens/);
   await phone.sees('Watching for an earlier slot');

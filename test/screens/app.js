@@ -15,6 +15,7 @@ export async function wait(milliseconds = 0) {
 
 export async function tap(...names) {
   for (const name of names) {
+    await wait(500);
     fireEvent.press(screen.getByRole(/button|tab|radio/, { name }));
     await wait();
   }

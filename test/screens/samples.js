@@ -61,7 +61,7 @@ export const patient = {
 
 export const home = {
   unreadNotifications: 0,
-  latestNotificationId: null,
+  notificationCount: 0,
   newResults: 0,
   onlinePayment: false,
 };

@@ -1,9 +1,11 @@
 import { CONTACT_LENGTHS, tidyContactEdits } from '@arnika/rules/contact';
 import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { profileQuery, saveContact } from '../services/profile';
 import { toast } from '../utils/toast';
 import { useAction } from './useAction';
+import { useSession } from './useSession';
 import { refreshVisits } from './useVisits';
 
 const valuesOf = (patient) =>
@@ -25,10 +27,25 @@ export function useSaveContact({ onSuccess, onError }) {
 /** Sends only what was changed, after the checks that the server makes. A sync never overwrites typing. */
 export function useContactForm(patient) {
   const stored = valuesOf(patient);
-  const { control, handleSubmit, reset, setError } = useForm({
+  const { control, handleSubmit, reset, setError, setValue, subscribe } = useForm({
     values: stored,
     resetOptions: { keepDirtyValues: true },
   });
+
+  // The lock unmounts the form, so unsaved typing waits in the session.
+  const { drafts } = useSession();
+  useEffect(() => {
+    for (const [field, value] of drafts.get('contact') ?? [])
+      setValue(field, value, { shouldDirty: true });
+    return subscribe({
+      formState: { values: true, dirtyFields: true },
+      callback: ({ values, dirtyFields }) =>
+        drafts.set(
+          'contact',
+          Object.entries(values).filter(([field]) => dirtyFields[field]),
+        ),
+    });
+  }, [drafts, setValue, subscribe]);
 
   const showComplaints = (complaints = {}) =>
     Object.entries(complaints).forEach(([field, message], index) =>

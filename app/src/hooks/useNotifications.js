@@ -48,7 +48,7 @@ export function useOpenNotification() {
   function openWatch(id) {
     const watch = watches?.find((candidate) => candidate.id === id);
     if (watch)
-      navigation.navigate('EarliestSlot', { search: searchOf(watch), hopedBefore: watch.before });
+      navigation.navigate('EarliestSlot', { search: searchOf(watch), announced: watch.announced });
     else toastTrouble('That slot watch has ended');
   }
 

@@ -1,7 +1,7 @@
 import { SECOND } from '@arnika/rules/time';
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { citiesQuery, holdSlot, SLOTS } from '../services/slots';
+import { citiesQuery, earliestQuery, holdSlot, SLOTS, slotsOfDayQuery } from '../services/slots';
 import { useAction } from './useAction';
 import { useScreenQuery } from './useScreenQuery';
 import { useDevice, useSetting } from './useSession';
@@ -21,6 +21,17 @@ export function useStartBooking() {
     else if (typeId) navigation.navigate('EarliestSlot', { search: { cityId: city, typeId } });
     else navigation.navigate('Type', { cityId: city });
   };
+}
+
+/** The slot to propose: the one that a watch `announced` while it is free, and otherwise the earliest. */
+export function useProposal(search, announced) {
+  const earliest = useScreenQuery(earliestQuery(search));
+  const ofThatDay = useScreenQuery({
+    ...slotsOfDayQuery({ ...search, day: announced?.day }),
+    enabled: Boolean(announced),
+  });
+  const opened = ofThatDay.data?.find(({ id }) => id === announced?.slotId);
+  return announced && (opened || !ofThatDay.data) ? { ...ofThatDay, data: opened } : earliest;
 }
 
 /** "Book this": holds a slot and opens its confirmation. A slot that is gone reruns the search. */

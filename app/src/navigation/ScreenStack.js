@@ -20,7 +20,7 @@ export function ScreenStack({ screens, ...container }) {
   const options = {
     headerShown: false,
     cardStyle: { flex: 1 },
-    ...(usePrefersStillness() && { animation: 'none' }),
+    ...(usePrefersStillness() && { animation: 'fade' }),
   };
 
   return (

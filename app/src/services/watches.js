@@ -10,4 +10,4 @@ export const startWatch = (search) => client.post('/slot-watches', search);
 
 // A watch that has ended by itself is as good as stopped.
 export const stopWatch = (id) =>
-  client.delete(`/slot-watches/${id}`, { validateStatus: (status) => [204, 404].includes(status) });
+  client.delete(`/slot-watches/${id}`, { validateStatus: (status) => [200, 404].includes(status) });

@@ -26,6 +26,7 @@ export function createSession(device) {
   const enrolment = createEnrolment(device, settings);
   const reminders = createReminders(device.notifier, settings);
   const idleClock = createIdleClock();
+  const drafts = new Map();
   const expire = () => forgetPatient('expired');
   const credential = createCredential({ onRotated: enrolment.keep, onRefused: expire });
 
@@ -44,6 +45,7 @@ export function createSession(device) {
 
   function forgetPatient(reason) {
     leave('signedOut', reason);
+    drafts.clear();
     // Each goes ahead even if another fails. Whatever is left, the next launch clears.
     return Promise.allSettled([
       vault.erase().finally(() => savedFiles.removeWhere(() => true)),
@@ -74,6 +76,7 @@ export function createSession(device) {
     connection,
     idleClock,
     reminders,
+    drafts,
 
     start(server) {
       connectClient(server, { credential, onSilence: connection.probe, onUnauthenticated: expire });
@@ -83,6 +86,7 @@ export function createSession(device) {
     },
 
     async signIn(credentials) {
+      store.setState({ reason: null });
       const askedAt = Date.now();
       const { patient, ...tokens } = await requestSession(credentials);
       const isReturning =

@@ -7,8 +7,7 @@ const NEWS_INTERVAL = 8 * SECOND;
 
 // What, in a fresh answer, shows that the rest of the phone's copy is behind.
 const NEWS_IN = {
-  home: (home) =>
-    [home.latestNotificationId, home.newResults, home.nextAppointment?.updatedAt].join(),
+  home: (home) => [home.notificationCount, home.newResults, home.nextAppointment?.updatedAt].join(),
   results: (summaries) => summaries.map(({ id, version }) => id + version).join(),
 };
 

@@ -1,6 +1,6 @@
 import { isActive } from '@arnika/rules/booking';
 import { formatMoney, keptOf } from '@arnika/rules/money';
-import { timeOf } from './dates';
+import { dayAndTime, timeOf } from './dates';
 
 const moneyIn = (visit) => (amountMinor) => formatMoney(amountMinor, visit.slot.currency);
 
@@ -19,7 +19,7 @@ export function paymentBadgeOf(visit) {
 }
 
 /** What the patient should know of a visit's money just now, if anything. */
-export function moneyNoteOf(visit) {
+export function moneyNoteOf(visit, pendingPayment) {
   const money = moneyIn(visit);
   const overpaid = keptOf(visit) - (visit.status === 'cancelled' ? 0 : visit.priceMinor);
 
@@ -29,10 +29,12 @@ export function moneyNoteOf(visit) {
     return { message: `${money(visit.refundDueMinor)} is on its way back to you.` };
   if (overpaid > 0)
     return { message: `${money(overpaid)} that you paid at the desk is returned at the desk.` };
-  if (visit.pendingPaymentId && visit.paymentStatus !== 'pending') {
+  if (pendingPayment?.moveStartAt && pendingPayment.sheetUrl) {
+    const { moveStartAt, amountMinor, expiresAt } = pendingPayment;
+    const { timezone } = visit.slot.facility;
     return {
       tone: 'warning',
-      message: 'This visit moves once you pay the difference. The new slot is kept for 10 minutes.',
+      message: `To move this visit to ${dayAndTime(moveStartAt, timezone)}, pay ${money(amountMinor)} by ${timeOf(expiresAt, timezone)}.`,
     };
   }
   return null;

@@ -1,16 +1,12 @@
 import { cipher } from '@arnika/app/device/cipher';
 import { clipboard } from '@arnika/app/device/clipboard';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { enableScreens } from 'react-native-screens';
 import { createPushStandIn } from '../pushStandIn.js';
 import { ask } from './dialog.js';
 import { display } from './display.js';
 import { files, viewer } from './files.js';
 import { notifier } from './notifier.js';
 import { biometrics, keychain } from './secrets.js';
-
-// As on a phone, tabs that are not in front then leave the focus order.
-enableScreens();
 
 const network = {
   watch(onChange) {

@@ -27,6 +27,7 @@ async function askForDifference(work, visit, slot) {
   const payment = await recordPayment(work, visit, {
     amountMinor: slot.priceMinor - keptOf(visit),
     moveSlotId: slot.id,
+    moveStartAt: slot.startAt,
     movePriceMinor: slot.priceMinor,
     lifetime: HOLD_TIME,
   });

@@ -62,7 +62,7 @@ const SCHEMAS = {
     ...event,
     modifierExtension: unknownMeaning,
     id: text,
-    meta: maybe(z.object({ lastUpdated: text })),
+    meta: maybe(z.object({ lastUpdated: text, versionId: text })),
     text: maybe(z.object({ status: text, div: text })),
     identifier: many(identifier),
     code: concept.prefault({}),

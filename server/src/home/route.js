@@ -1,7 +1,7 @@
+import { col, fn } from 'sequelize';
 import { z } from 'zod';
 import { appointmentShape } from '../booking/shapes.js';
 import { listVisits } from '../booking/visits.js';
-import { anId } from '../http/answers.js';
 
 export const homeRoute = {
   method: 'get',
@@ -11,26 +11,28 @@ export const homeRoute = {
   answer: z.object({
     nextAppointment: appointmentShape.nullable(),
     unreadNotifications: z.int(),
+    notificationCount: z.int().describe('When it changes, the phone syncs'),
     newResults: z.int(),
-    latestNotificationId: anId.nullable().describe('When it changes, the phone syncs'),
     onlinePayment: z.boolean(),
   }),
   async handle({ patientId }, { database, clock, processor }) {
-    const [upcoming, unreadNotifications, newResults, latest] = await Promise.all([
+    const [upcoming, newResults, notifications] = await Promise.all([
       listVisits(database, patientId, { scope: 'upcoming', limit: 1 }, clock.now()),
-      database.Notification.count({ where: { patientId, readAt: null } }),
       database.Result.count({ where: { patientId, published: true, isRead: false } }),
       database.Notification.findOne({
-        attributes: ['id'],
+        attributes: [
+          [fn('count', col('id')), 'total'],
+          [fn('count', col('read_at')), 'read'],
+        ],
         where: { patientId },
-        order: [['createdAt', 'DESC']],
+        raw: true,
       }),
     ]);
     return {
       nextAppointment: upcoming.items[0] ?? null,
-      unreadNotifications,
+      unreadNotifications: notifications.total - notifications.read,
+      notificationCount: Number(notifications.total),
       newResults,
-      latestNotificationId: latest?.id ?? null,
       onlinePayment: Boolean(processor),
     };
   },

@@ -16,6 +16,7 @@ export function definePaymentModels(sequelize) {
     checkoutUrl: TEXT,
     sheetToken: TEXT,
     moveSlotId: UUID,
+    moveStartAt: DATE,
     movePriceMinor: INTEGER,
     createdAt: DATE,
     expiresAt: DATE,

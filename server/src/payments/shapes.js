@@ -10,7 +10,9 @@ export const paymentShape = named('Payment', {
   providerRef: maybeText,
   status: z.enum(['pending', 'succeeded', 'failed', 'refunded']),
   moveSlotId: anId.nullable().describe('The dearer slot that the visit moves to once this is paid'),
+  moveStartAt: anInstant.nullable(),
   createdAt: anInstant,
+  expiresAt: anInstant,
   sheetUrl: maybeText.describe('Null once it can no longer be paid'),
 });
 

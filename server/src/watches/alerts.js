@@ -7,6 +7,7 @@ import {
   EARLIEST_FIRST,
   IS_OF_CITY_AND_TYPE,
   IS_OFFERED,
+  LOCAL_DAY,
   PASSES_FILTERS,
 } from '../slots/availability.js';
 
@@ -26,7 +27,8 @@ const IS_NEWS = `
 
 const TAKE_NEWS = statement(`
   UPDATE watches
-  SET told_slot_ids = watches.told_slot_ids || slot.id, seen_at = now(), quiet_until = $quietUntil
+  SET told_slot_ids = watches.told_slot_ids || slot.id, seen_at = now(), quiet_until = $quietUntil,
+    announced = jsonb_build_object('slotId', slot.id, 'day', ${LOCAL_DAY})
   FROM watches wanted JOIN cities city ON city.id = wanted.city_id, LATERAL (
     SELECT * FROM slots slot WHERE ${IS_NEWS} AND ${IS_OFFERED} ${EARLIEST_FIRST} LIMIT 1) slot
   WHERE watches.id = wanted.id AND ${IS_LIVE_HERE} AND watches.quiet_until <= $now

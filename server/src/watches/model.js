@@ -1,7 +1,7 @@
 import { DataTypes } from 'sequelize';
 import { refersTo, uuidKey } from '../database/columns.js';
 
-const { ARRAY, DATE, INTEGER, TEXT, UUID } = DataTypes;
+const { ARRAY, DATE, INTEGER, JSONB, TEXT, UUID } = DataTypes;
 
 export function defineWatchModel(sequelize) {
   const { City, ConsultationType, Doctor, Facility } = sequelize.models;
@@ -15,6 +15,7 @@ export function defineWatchModel(sequelize) {
     appointmentId: UUID,
     before: DATE,
     timezone: TEXT,
+    announced: JSONB,
     createdAt: DATE,
     endsAt: DATE,
   });

@@ -5,7 +5,7 @@ import {
   doctorShape,
   facilityShape,
 } from '../catalogue/shapes.js';
-import { anId, anInstant, maybeText, named, pickerOf } from '../http/answers.js';
+import { aDate, anId, anInstant, maybeText, named, pickerOf } from '../http/answers.js';
 
 export const watchShape = named('Watch', {
   id: anId,
@@ -19,6 +19,10 @@ export const watchShape = named('Watch', {
   appointmentId: anId.nullable(),
   before: anInstant.nullable(),
   timezone: z.string(),
+  announced: z
+    .object({ slotId: anId, day: aDate })
+    .nullable()
+    .describe('The slot that it last told of'),
   createdAt: anInstant,
   endsAt: anInstant,
   city: cityShape,

@@ -1,5 +1,7 @@
 import { useScreenQuery } from '../../hooks/useScreenQuery';
+import { useCities } from '../../hooks/useSlots';
 import { elsewhereQuery, typesQuery } from '../../services/slots';
+import { nameOfType } from '../../utils/consultationTypes';
 import { hasFilters, searchLike, withoutFilters } from '../../utils/slotFilters';
 import { Button, EmptyState, Text } from '../common';
 import { WatchOffer } from '../visits/WatchOffer';
@@ -12,9 +14,11 @@ export function NoAvailability({ search, onSearch }) {
   const { data: elsewhere = [] } = useScreenQuery(elsewhereQuery(unfiltered));
   const { data: types = [] } = useScreenQuery(typesQuery({ cityId: search.cityId }));
 
+  const city = useCities().data?.find(({ id }) => id === search.cityId);
+  const wanted = types.find(({ id }) => id === search.typeId);
+
   // A visit that is being moved keeps its type.
-  const specialty =
-    !search.appointmentId && types.find(({ id }) => id === search.typeId)?.specialty;
+  const specialty = !search.appointmentId && wanted?.specialty;
   const otherModes = types.filter(
     (type) => type.specialty === specialty && type.id !== search.typeId && type.earliest,
   );
@@ -30,7 +34,11 @@ export function NoAvailability({ search, onSearch }) {
 
   return (
     <>
-      <EmptyState icon="calendar-clear-outline" title="No availability – try another city or type">
+      <EmptyState
+        icon="calendar-clear-outline"
+        title="No availability – try another city or type"
+        advice={wanted && city && `${nameOfType(wanted)} in ${city.name}, over the next 90 days`}
+      >
         {hasFilters(search) && (
           <Button kind="soft" label="Clear the filters" onPress={() => onSearch(unfiltered)} />
         )}

@@ -1,9 +1,20 @@
 import { isTelephone } from '@arnika/rules/booking';
 import { CONTACT_ADVICE, tidyPhone } from '@arnika/rules/contact';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useCanPayOnline } from '../../hooks/useHome';
 import { useProfile } from '../../hooks/useProfile';
-import { Choice, Down, FormField, SectionTitle } from '../common';
+import { priceOf } from '../../utils/words';
+import { Choice, Down, FormField, SectionTitle, Text } from '../common';
+
+/** Repeats the choice beside the button, since a small screen may not have scrolled to it. */
+export function PaymentReminder({ slot, control }) {
+  const when = useWatch({ control, name: 'payAtVisit' }) ? 'at the desk' : 'now';
+  return (
+    slot.priceMinor > 0 && (
+      <Text kind="secondary" isCentred>{`You pay ${priceOf(slot)} ${when}`}</Text>
+    )
+  );
+}
 
 export function PaymentTerms({ slot, control }) {
   const canPayOnline = useCanPayOnline();

@@ -45,6 +45,7 @@ const useStyles = themedSheet((colors) => ({
     justifyContent: 'center',
     gap: space.tight,
     paddingHorizontal: space.gap,
+    paddingVertical: space.tight,
     borderRadius: TOUCH_SIZE / 2,
     borderWidth: 1,
     borderColor: colors.line,

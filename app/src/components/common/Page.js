@@ -56,6 +56,9 @@ export function Page({ queries = [], children, ...props }) {
   );
 }
 
+// A virtualised list cannot measure a flex gap.
+const Gap = () => <Down style={styles.above} />;
+
 /** A `Page` for a long list. A row that is a string is a heading. */
 export function ListPage({ queries, rows, renderRow, header, footer, empty, onEndReached }) {
   const { notice, scrolling } = useRefreshing(queries);
@@ -63,6 +66,10 @@ export function ListPage({ queries, rows, renderRow, header, footer, empty, onEn
   return (
     <FlatList
       {...scrolling}
+      contentContainerStyle={styles.list}
+      ItemSeparatorComponent={Gap}
+      ListHeaderComponentStyle={styles.above}
+      ListFooterComponentStyle={styles.below}
       data={rows}
       keyExtractor={(row) => row.id ?? row}
       renderItem={({ item }) =>
@@ -92,4 +99,7 @@ export function ListPage({ queries, rows, renderRow, header, footer, empty, onEn
 
 const styles = StyleSheet.create({
   content: { padding: space.edge, gap: space.gap },
+  list: { padding: space.edge },
+  above: { paddingBottom: space.gap },
+  below: { paddingTop: space.gap },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useHasLargeText } from '../../hooks/useAccessibility';
 import { Card } from './Card';
 import { Disc } from './Disc';
@@ -19,11 +19,12 @@ export function RowCard({
   ...card
 }) {
   const hasLargeText = useHasLargeText();
+  const hasRoomForDisc = useWindowDimensions().width >= 360 || !trail;
   const greyed = card.isGreyed ? 'muted' : undefined;
 
   return (
     <Card {...card} style={styles.row}>
-      {lead ?? (icon && <Disc icon={icon} tone={greyed ?? tone} />)}
+      {lead ?? (icon && hasRoomForDisc && <Disc icon={icon} tone={greyed ?? tone} />)}
       <Down fills style={styles.words}>
         <Text kind="strong" tone={greyed}>
           {title}

@@ -1,6 +1,7 @@
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, themedSheet } from '../../constants/theme';
+import { useTapGuard } from '../../hooks/useTapGuard';
 import { OfflineBanner } from './Offline';
 import { TitleBar } from './TitleBar';
 
@@ -30,7 +31,7 @@ export function Foot({ children }) {
   return (
     <ScrollView
       style={styles.foot}
-      contentContainerStyle={styles.actions}
+      contentContainerStyle={[styles.actions, useTapGuard()]}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
     >

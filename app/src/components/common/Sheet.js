@@ -1,6 +1,7 @@
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, themedSheet } from '../../constants/theme';
+import { useTapGuard } from '../../hooks/useTapGuard';
 import { IconButton } from './IconButton';
 import { Across } from './Layout';
 import { PrivacyCover } from './PrivacyCover';
@@ -20,7 +21,7 @@ export function Sheet({ title, onClose, children }) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <View style={styles.scrim}>
+      <View style={[styles.scrim, useTapGuard()]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
         <View style={[styles.sheet, { paddingBottom: bottom }]} onAccessibilityEscape={onClose}>
           <Across isSpread style={styles.heading}>

@@ -31,7 +31,8 @@ export function UnderlinedTabs({ options, value, onChange }) {
 const useStyles = themedSheet((colors) => ({
   tabs: { flexDirection: 'row', backgroundColor: colors.card },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: '40%',
     paddingVertical: space.gap,
     borderBottomWidth: 3,
     borderBottomColor: 'transparent',

@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
-import { StyleSheet } from 'react-native';
+import { space, themedSheet } from '../../constants/theme';
 import { rangeOf } from '../../utils/results';
-import { Across, Badge, Card, Divider, Down, Notice, Text } from '../common';
+import { Across, Badge, Card, Divider, Down, Text } from '../common';
 
 const FLAGS = {
   high: { label: 'High', icon: 'arrow-up' },
@@ -16,9 +16,22 @@ export const Flag = ({ item }) => FLAGS[item.flag] && <Badge tone="bad" {...FLAG
 export const Reference = ({ item }) =>
   rangeOf(item) && <Text kind="secondary">Reference: {rangeOf(item)}</Text>;
 
-export const ItemNote = ({ item }) => item.note && <Notice tone="warning" message={item.note} />;
+// Every note stands out alike: telling "Critical" from "Susceptible" would be interpreting.
+export function ItemNote({ item: { note } }) {
+  const styles = useStyles();
+  return (
+    note && (
+      <Text kind="strong" selectable style={styles.note}>
+        {note}
+      </Text>
+    )
+  );
+}
 
 function ValueRow({ item, remark }) {
+  const styles = useStyles();
+  const isSentence = item.value.length > LONGEST_FIGURE;
+
   return (
     <Down accessible gap="small">
       <Across wraps gap="small" style={styles.row}>
@@ -26,8 +39,8 @@ function ValueRow({ item, remark }) {
           <Text kind="strong">{item.analyte}</Text>
           <Reference item={item} />
         </Down>
-        <Down gap="tight" style={styles.value}>
-          <Text kind={item.value.length > LONGEST_FIGURE ? 'body' : 'figure'} selectable>
+        <Down gap="tight" style={isSentence ? styles.sentence : styles.value}>
+          <Text kind={isSentence ? 'body' : 'figure'} selectable>
             {item.value}
             {item.unit && <Text kind="secondary" style={styles.unit}>{` ${item.unit}`}</Text>}
           </Text>
@@ -55,9 +68,16 @@ export function ValueTable({ items, remarkOf }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedSheet((colors) => ({
   row: { alignItems: 'flex-start' },
   name: { flexGrow: 1, flexBasis: '55%' },
-  value: { alignItems: 'flex-end', maxWidth: '100%' },
+  value: { alignItems: 'flex-end', maxWidth: '100%', marginLeft: 'auto' },
+  sentence: { alignItems: 'flex-start', width: '100%' },
   unit: { fontWeight: '400' },
-});
+  note: {
+    padding: space.small,
+    borderLeftWidth: 3,
+    borderLeftColor: colors.bright,
+    backgroundColor: colors.accentTint,
+  },
+}));

@@ -1,12 +1,14 @@
 import { dueOf, formatMoney } from '@arnika/rules/money';
 import { useNavigation } from '@react-navigation/native';
 import { useCanPayOnline } from '../../hooks/useHome';
+import { useScreenQuery } from '../../hooks/useScreenQuery';
 import { useIsOffline } from '../../hooks/useSession';
+import { paymentQuery } from '../../services/payments';
 import { moneyNoteOf } from '../../utils/visitMoney';
 import { Button, Notice } from '../common';
 
 export function MoneyNotice({ visit }) {
-  const note = moneyNoteOf(visit);
+  const note = moneyNoteOf(visit, useScreenQuery(paymentQuery(visit.pendingPaymentId)).data);
   return note && <Notice {...note} />;
 }
 

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { BookingStep } from '../../components/booking/BookingStep';
 import { HoldCountdown } from '../../components/booking/HoldCountdown';
 import { MoveComparison } from '../../components/booking/MoveComparison';
-import { PaymentTerms } from '../../components/booking/PaymentTerms';
+import { PaymentReminder, PaymentTerms } from '../../components/booking/PaymentTerms';
 import { Ticket } from '../../components/booking/Ticket';
 import { Button, FailureNotice, Foot, Notice, OfflineReason, Page } from '../../components/common';
 import { useConfirmation } from '../../hooks/useConfirmation';
@@ -51,6 +51,7 @@ export function ConfirmScreen({ route }) {
       <Foot>
         <FailureNotice error={needsHold ? holdAgain.error : confirm.error} />
         <OfflineReason action="confirm" />
+        {!search.appointmentId && <PaymentReminder slot={slot} control={control} />}
         {needsHold ? (
           <Button
             label="Hold it again"

@@ -6,19 +6,18 @@ import { ZoneNote } from '../../components/booking/SlotFacts';
 import { SlotFilters } from '../../components/booking/SlotFilters';
 import { Button, FailureNotice, Foot, Loaded, Notice, Page } from '../../components/common';
 import { WatchOffer } from '../../components/visits/WatchOffer';
-import { useScreenQuery } from '../../hooks/useScreenQuery';
-import { useHold } from '../../hooks/useSlots';
+import { useHold, useProposal } from '../../hooks/useSlots';
 import { useVisit } from '../../hooks/useVisits';
-import { earliestQuery } from '../../services/slots';
 import { startOf } from '../../utils/dates';
 
-/** `refusal` is why the confirmation sent the patient back; `hopedBefore` comes with a watch's alert. */
+/** `refusal` is why the confirmation sent the patient back; `announced` comes with a watch's alert. */
 export function EarliestSlotScreen({ navigation, route }) {
-  const { search, refusal, hopedBefore } = route.params;
-  const earliest = useScreenQuery(earliestQuery(search));
+  const { search, refusal, announced } = route.params;
+  const proposal = useProposal(search, announced);
   const moving = useVisit(search.appointmentId).data;
-  const hold = useHold(search, { onMutate: () => navigation.replaceParams({ search }) });
-  const slot = earliest.data;
+  const hold = useHold(search, { onMutate: () => navigation.setParams({ refusal: undefined }) });
+  const slot = proposal.data;
+  const isAnnounced = announced && slot?.id === announced.slotId;
 
   function changeSearch(changed) {
     hold.reset();
@@ -26,19 +25,19 @@ export function EarliestSlotScreen({ navigation, route }) {
   }
 
   return (
-    <BookingStep step="slot" title="Earliest slot">
-      <Page queries={[earliest]}>
+    <BookingStep step="slot" title={isAnnounced ? 'The slot that opened' : 'Earliest slot'}>
+      <Page queries={[proposal]}>
         {moving && (
           <Notice icon="swap-horizontal" message={`Moving your visit of ${startOf(moving.slot)}`} />
         )}
-        {hopedBefore && slot?.startAt >= hopedBefore && (
+        {announced && slot !== undefined && !isAnnounced && (
           <Notice
             tone="warning"
             message="The slot that opened has been taken. We will keep watching."
           />
         )}
         <SlotFilters search={search} onChange={changeSearch} />
-        <Loaded isInline query={earliest}>
+        <Loaded isInline query={proposal}>
           {() =>
             slot ? (
               <>

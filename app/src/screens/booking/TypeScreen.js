@@ -28,7 +28,10 @@ export function TypeScreen({ navigation, route }) {
 
   const isWanted = (type) =>
     [type.mode, 'all'].includes(mode) &&
-    matchesSearch(`${type.specialty} ${MODES[type.mode]}`, typed);
+    matchesSearch(
+      `${type.specialty} ${MODES[type.mode]} ${type.earliest?.doctor.specialty ?? ''}`,
+      typed,
+    );
   const anySlot = types.data?.find((type) => type.earliest)?.earliest;
 
   function changeCity(id) {

@@ -1,11 +1,11 @@
 import { Loaded, Page, Screen } from '../../components/common';
+import { Alerts } from '../../components/home/Alerts';
 import { BookAgain } from '../../components/home/BookAgain';
 import { Greeting } from '../../components/home/Greeting';
 import { NextVisit, NoVisitAhead } from '../../components/home/NextVisit';
 import { PaymentsToFinish } from '../../components/home/PaymentsToFinish';
 import { QuickActions } from '../../components/home/QuickActions';
 import { ReadyForPharmacy } from '../../components/home/ReadyForPharmacy';
-import { SlotAlerts } from '../../components/home/SlotAlerts';
 import { useHasLargeText } from '../../hooks/useAccessibility';
 import { useHome } from '../../hooks/useHome';
 import { useUpcomingVisits } from '../../hooks/useVisits';
@@ -20,7 +20,7 @@ export function OverviewScreen() {
       <Page queries={[upcoming, useHome()]}>
         {isQrFirst && <ReadyForPharmacy />}
         <PaymentsToFinish />
-        <SlotAlerts />
+        <Alerts />
         <Loaded isInline query={upcoming}>
           {([next]) => (next ? <NextVisit visit={next} /> : <NoVisitAhead />)}
         </Loaded>

@@ -1,4 +1,5 @@
 import { formatMoney } from '@arnika/rules/money';
+import { dateIn } from '@arnika/rules/time';
 import {
   Button,
   Card,
@@ -12,10 +13,12 @@ import {
   Screen,
 } from '../../components/common';
 import { MoneyNotice } from '../../components/visits/Paying';
+import { useReadNotificationsOf } from '../../hooks/useNotifications';
 import { usePayment } from '../../hooks/usePayment';
 import { useIsOffline } from '../../hooks/useSession';
 import { useVisit } from '../../hooks/useVisits';
 import { startOf } from '../../utils/dates';
+import { searchToMove } from '../../utils/slotFilters';
 
 const WAITING = {
   icon: 'card-outline',
@@ -35,7 +38,8 @@ function outcomeOf({ status, sheetUrl, moveSlotId }, visit) {
   const isPaid = status === 'succeeded' || status === 'refunded';
   if (!moveSlotId) return isPaid ? PAID : FAILED;
 
-  if (!isPaid) return { ...NOT_MOVED, advice: 'The payment of the difference failed.' };
+  if (!isPaid)
+    return { ...NOT_MOVED, advice: 'The payment of the difference failed.', canChooseAgain: true };
   if (visit?.slotId === moveSlotId) return { ...PAID, advice: 'Your visit is moved.' };
   // The visit may not have been read again yet.
   const wasReturned = status === 'refunded' || visit?.refundDueMinor > 0;
@@ -48,6 +52,14 @@ export function PayScreen({ navigation, route }) {
   const { query, start, openSheet } = usePayment(route.params);
   const visit = useVisit(route.params.visitId).data;
   const isOffline = useIsOffline();
+  useReadNotificationsOf(visit);
+
+  function chooseAgain({ moveStartAt }) {
+    navigation.replace('LaterSlots', {
+      search: searchToMove(visit),
+      day: dateIn(moveStartAt, visit.slot.facility.timezone),
+    });
+  }
 
   function renderPayment(payment) {
     const outcome = outcomeOf(payment, visit);
@@ -88,6 +100,14 @@ export function PayScreen({ navigation, route }) {
               disabled={isOffline}
               isBusy={start.isPending}
               onPress={start.run}
+            />
+          )}
+          {outcome.canChooseAgain && visit && (
+            <Button
+              kind="soft"
+              label="Choose the slot again"
+              disabled={isOffline}
+              onPress={() => chooseAgain(payment)}
             />
           )}
           <Button

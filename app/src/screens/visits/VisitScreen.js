@@ -13,6 +13,7 @@ import { AddToCalendar } from '../../components/visits/AddToCalendar';
 import { ChangeButtons } from '../../components/visits/ChangeButtons';
 import { MoneyNotice, PayButton } from '../../components/visits/Paying';
 import { VisitWatch } from '../../components/visits/VisitWatch';
+import { useReadNotificationsOf } from '../../hooks/useNotifications';
 import { useNow } from '../../hooks/useNow';
 import { useIsOffline } from '../../hooks/useSession';
 import { useStartBooking } from '../../hooks/useSlots';
@@ -24,6 +25,7 @@ function VisitDetails({ visit, query }) {
   const isAhead = isUpcoming(visit, useNow());
   const isOffline = useIsOffline();
   const startBooking = useStartBooking();
+  useReadNotificationsOf(visit);
 
   return (
     <>

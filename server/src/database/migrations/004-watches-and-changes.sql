@@ -37,6 +37,7 @@ CREATE TABLE watches (
   -- Slots that opened before this are no news to the patient. By the database's clock.
   seen_at timestamptz NOT NULL DEFAULT '-infinity',
   told_slot_ids uuid[] NOT NULL DEFAULT '{}',
+  announced jsonb,
   quiet_until timestamptz NOT NULL DEFAULT '-infinity',
   created_at timestamptz NOT NULL,
   ends_at timestamptz NOT NULL

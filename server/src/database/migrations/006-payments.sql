@@ -20,6 +20,7 @@ CREATE TABLE payments (
   sheet_token text NOT NULL UNIQUE,
   -- Set where the payment is the difference for a move to a dearer slot.
   move_slot_id uuid,
+  move_start_at timestamptz,
   move_price_minor integer,
   created_at timestamptz NOT NULL,
   expires_at timestamptz NOT NULL,
