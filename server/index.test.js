@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
 import { DAY } from '@arnika/rules/time';
-import { ok, refused } from '@arnika/test/apiClient';
+import { createApiClient, ok, refused } from '@arnika/test/apiClient';
 import { createBackOffice } from '@arnika/test/backOffice';
 import { startProductionServer, startSurroundings } from '@arnika/test/productionServer';
 
@@ -39,6 +39,24 @@ test('a missing or bad setting stops the server, and is named', async () => {
     DATABASE_URL: around.env.DATABASE_URL.replace('_test_', '_none_'),
   };
   await assert.rejects(startProductionServer(noDatabase), /DATABASE_URL: .*does not exist/);
+});
+
+test('a million mistakes in one call get a short answer, within the capped heap', async () => {
+  const items = Array(10_000).fill({ identifiers: Array(50).fill({}) });
+  const { fields } = await refused(clinic.put('/clinic/patients', { items }), 'invalid');
+  assert.equal(Object.keys(fields).length, 50);
+});
+
+test('SIGTERM lets a request in flight finish', async (t) => {
+  const leaving = await startProductionServer(around.env);
+  const { account } = await clinic.addAccount();
+  let exit;
+  t.mock.method(around.portal, 'verify', () => {
+    exit = leaving.stop();
+    return pause(300, account);
+  });
+  await ok(createApiClient(leaving.url).post('/auth/login', account));
+  assert.equal(await exit, 0);
 });
 
 test("the portal's answers become the sign-in outcomes", async (t) => {

@@ -4,7 +4,7 @@ import { distOf } from '../support/exportBundles.js';
 
 // Nothing listens here. The export is handed to the page from disk, so that it opens with no
 // network, as an installed app does.
-export const APP_ORIGIN = 'http://localhost:8099';
+const APP_ORIGIN = 'http://localhost:8099';
 
 /** The app in a page, driven by the words and roles that a patient meets. */
 export async function installApp(page, apiUrl) {

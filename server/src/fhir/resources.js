@@ -1,11 +1,12 @@
 import { z } from 'zod';
+import { boundedList } from '../http/fields.js';
 import { parseOrRefuse } from './refusal.js';
 
 // The parts of FHIR R4 that a result is made from. Decimals are text here: see document.js.
 
 const maybe = (schema) => schema.nullish().transform((value) => value ?? undefined);
 const text = maybe(z.string());
-const many = (schema) => maybe(z.array(schema)).transform((list) => list ?? []);
+const many = (schema) => maybe(boundedList(schema, 1000)).transform((list) => list ?? []);
 const unknownMeaning = z
   .undefined('changes the meaning in a way that Arnika does not know')
   .optional();

@@ -65,7 +65,7 @@ export const amountMinor = z.int32('Must be a whole number of minor units').nonn
 export const idInPath = z.object({ id });
 
 /** A check that no two items share a value of `field`. */
-export const distinctBy = (field) => (items, context) => {
+const distinctBy = (field) => (items, context) => {
   const firstSeenAt = new Map();
   items.forEach((item, index) => {
     const first = firstSeenAt.get(item[field]);
@@ -75,15 +75,37 @@ export const distinctBy = (field) => (items, context) => {
   });
 };
 
-/** An array whose length is checked before its items, so that a huge one is refused quickly. */
-export const boundedList = (item, maxLength) =>
-  z.preprocess((value, context) => {
-    if (Array.isArray(value) && value.length > maxLength) {
-      const message = `Must have at most ${maxLength} items`;
-      context.addIssue({ code: 'custom', message, params: TOO_LARGE });
+export const MOST_FIELDS_NAMED = 50;
+
+export const SAY_WHAT_IS_MISSING = {
+  error: (issue) => (issue.input === undefined ? 'Is required' : undefined),
+};
+
+/** An array that is refused quickly: at once if it is too long, and after its first few bad items. */
+export function boundedList(item, maxLength) {
+  function parseEach(values, context) {
+    if (values.length > maxLength) {
+      context.addIssue({
+        code: 'custom',
+        message: `Must have at most ${maxLength} items`,
+        params: TOO_LARGE,
+      });
+      return z.NEVER;
     }
-    return value;
-  }, z.array(item).max(maxLength));
+    const parsed = [];
+    for (const [index, value] of values.entries()) {
+      const { data, error } = item.safeParse(value, SAY_WHAT_IS_MISSING);
+      for (const issue of error?.issues ?? [])
+        context.addIssue({ ...issue, path: [index, ...issue.path] });
+      if (context.issues.length >= MOST_FIELDS_NAMED) break;
+      parsed.push(data);
+    }
+    return parsed;
+  }
+
+  const { $schema, ...items } = z.toJSONSchema(item, { io: 'input', unrepresentable: 'any' });
+  return z.array(z.unknown()).meta({ items, maxItems: maxLength }).transform(parseEach);
+}
 
 export const batchOf = (item, distinctFields = ['id']) =>
   z.object({

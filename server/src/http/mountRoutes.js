@@ -1,15 +1,12 @@
 import { audit } from './audit.js';
+import { SAY_WHAT_IS_MISSING } from './fields.js';
 import { refuseFields } from './problem.js';
 import { readBody } from './readBody.js';
 
 const REQUEST_PARTS = ['params', 'query', 'headers', 'body'];
 
-const sayWhatIsMissing = {
-  error: (issue) => (issue.input === undefined ? 'Is required' : undefined),
-};
-
 function validate(schema, request, part) {
-  const { data, error } = schema.safeParse(request[part] ?? {}, sayWhatIsMissing);
+  const { data, error } = schema.safeParse(request[part] ?? {}, SAY_WHAT_IS_MISSING);
   if (error) {
     refuseFields(
       error.issues.map(({ path, message }) => [path.join('.') || part, message]),

@@ -22,7 +22,7 @@ const ACCESS = {
   clinic: { tag: 'Clinic', security: [{ clinicKey: [] }], errors: ['unauthenticated'] },
 };
 
-export const errorCodesOf = (route) => [
+const errorCodesOf = (route) => [
   'invalid',
   'unavailable',
   ...(route.body ? ['too_large'] : []),

@@ -1,7 +1,6 @@
 import { ERRORS } from '@arnika/rules/errors';
 import { isOutage } from '../database/faults.js';
-
-const MOST_FIELDS_NAMED = 50;
+import { MOST_FIELDS_NAMED } from './fields.js';
 
 /** A refusal with a known code. `extras` join the RFC 9457 body. */
 export class Problem extends Error {
