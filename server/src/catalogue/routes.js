@@ -2,7 +2,16 @@ import { z } from 'zod';
 import { referencesIn, requireKnown, upsertAll } from '../database/records.js';
 import { statement } from '../database/statement.js';
 import { listOf } from '../http/answers.js';
-import { amountMinor, boundedList, id, optional, text, timezone } from '../http/fields.js';
+import {
+  amountMinor,
+  boundedList,
+  id,
+  numeric,
+  oneOf,
+  optional,
+  text,
+  timezone,
+} from '../http/fields.js';
 import { wholeList } from '../http/paging.js';
 import { refuseFields } from '../http/problem.js';
 import { publishRoute } from '../http/publishRoute.js';
@@ -68,8 +77,8 @@ export const catalogueRoutes = [
     item: z.object({
       id,
       specialty: text(),
-      mode: consultationMode,
-      durationMin: z.int().min(1).max(1440),
+      mode: oneOf(consultationMode),
+      durationMin: numeric(z.int().min(1).max(1440)),
       priceMinor: amountMinor,
       currency: currencyCode,
       cityIds: optional(boundedList(id, 1000))

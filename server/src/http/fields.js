@@ -60,7 +60,27 @@ export const instant = z
 
 export const timezone = tidied(text(), zoneName, 'Must be an IANA zone such as Europe/Warsaw');
 
-export const amountMinor = z.int32('Must be a whole number of minor units').nonnegative();
+/** One of an enum's values, in any letter case. */
+export const oneOf = (choices) =>
+  z.string().trim().toLowerCase().meta({ enum: choices.options }).pipe(choices);
+
+// "1.500" stays refused, since in quotes it could be fifteen hundred.
+const PLAIN_NUMBER = /^(?!-?[1-9]\d{0,2}\.\d{3}$)-?\d+(\.\d+)?$/;
+
+/** A number, also where an export has put it in quotes. */
+export const numeric = (schema, form = PLAIN_NUMBER) =>
+  z
+    .preprocess(
+      (value) => (typeof value === 'string' && form.test(value) ? Number(value) : value),
+      schema,
+    )
+    .nonoptional();
+
+// "250.00" is a price in major units, and must not pass for 250 minor ones.
+export const amountMinor = numeric(
+  z.int32('Must be a whole number of minor units').nonnegative(),
+  /^\d+$/,
+);
 
 export const idInPath = z.object({ id });
 

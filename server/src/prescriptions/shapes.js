@@ -2,7 +2,16 @@ import { MAX_QR_BYTES } from '@arnika/rules/prescriptions';
 import { z } from 'zod';
 import { doctorShape } from '../catalogue/shapes.js';
 import { aDate, anId, anInstant, maybeText, named } from '../http/answers.js';
-import { boundedList, date, exactText, id, instant, optional, text } from '../http/fields.js';
+import {
+  boundedList,
+  date,
+  exactText,
+  id,
+  instant,
+  oneOf,
+  optional,
+  text,
+} from '../http/fields.js';
 import { revisionFields } from '../profile/reviseRecord.js';
 
 const status = z.enum(['active', 'partially_dispensed', 'dispensed', 'expired', 'cancelled']);
@@ -13,7 +22,7 @@ const publishedItem = z.object({
   strength: optional(text()),
   dosage: optional(text(2000)),
   quantity: optional(text()),
-  status: optional(itemStatus).describe("Without one, the item has the prescription's"),
+  status: optional(oneOf(itemStatus)).describe("Without one, the item has the prescription's"),
 });
 
 export const publishedPrescription = z
@@ -21,7 +30,7 @@ export const publishedPrescription = z
     ...revisionFields,
     doctorId: id,
     issuedAt: instant,
-    status,
+    status: oneOf(status),
     validFrom: optional(date),
     validUntil: date.describe('The last day on which it can be collected'),
     accessCode: optional(text().length(4, 'Must be four characters, such as "0042"')),

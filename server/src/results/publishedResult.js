@@ -1,6 +1,16 @@
 import { filetypemime } from 'magic-bytes.js';
 import { z } from 'zod';
-import { boundedList, date, id, instant, optional, text, TOO_LARGE } from '../http/fields.js';
+import {
+  boundedList,
+  date,
+  id,
+  instant,
+  numeric,
+  oneOf,
+  optional,
+  text,
+  TOO_LARGE,
+} from '../http/fields.js';
 import { revisionFields } from '../profile/reviseRecord.js';
 import { attachmentType, flag, resultKind } from './shapes.js';
 
@@ -10,19 +20,19 @@ const item = z.object({
   analyte: text(300),
   value: z.string('Must be text, so that "5.0" keeps its zero').pipe(text(100_000)),
   unit: optional(text(100)),
-  refLow: optional(z.number()),
-  refHigh: optional(z.number()),
+  refLow: optional(numeric(z.number())),
+  refHigh: optional(numeric(z.number())),
   refText: optional(text(1000)).describe(
     'The range in words. It is shown in place of the numbers.',
   ),
-  flag: optional(flag).describe('Without one, it is worked out where that is certain'),
+  flag: optional(oneOf(flag)).describe('Without one, it is worked out where that is certain'),
   note: optional(text(4000)).describe('What a flag cannot say, such as "Critical" or "Resistant"'),
 });
 
 const attachment = z
   .object({
     title: text(),
-    contentType: attachmentType,
+    contentType: oneOf(attachmentType),
     data: z
       .string()
       .refine((data) => !/[^\w+/=\s-]|=\s*[^=\s]/.test(data), 'Must be base64')
@@ -45,7 +55,7 @@ const paragraphs = (maxLength) =>
 export const publishedResult = z.object({
   ...revisionFields,
   published: z.boolean().describe('False holds the result back, or withdraws it'),
-  kind: resultKind,
+  kind: oneOf(resultKind),
   title: text(300),
   takenAt: z.union(
     [date, instant.transform((time) => time.toISOString())],

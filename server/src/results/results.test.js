@@ -19,8 +19,8 @@ const newCount = async (patient) => (await ok(patient.get('/home'))).newResults;
 test('a result is shown as sent, and only a missing flag is worked out', async () => {
   const patient = await clinic.addPatient();
   const items = [
-    { analyte: 'TSH', value: '4,50', refHigh: 4.2 },
-    { analyte: 'Hct', value: '60', refHigh: 50, flag: 'normal' },
+    { analyte: 'TSH', value: '4,50', refHigh: '4.2' },
+    { analyte: 'Hct', value: '60', refHigh: 50, flag: ' Normal' },
   ];
   const result = await clinic.addResult(patient, { items, takenAt: '2027-01-31' });
 
