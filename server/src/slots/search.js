@@ -40,7 +40,7 @@ export const NEXT_FREE_DAYS = statement(`
     generate_series(0, ${SEARCH_WINDOW / DAY + 2}) WITH ORDINALITY days (ahead, place),
     LATERAL (SELECT count(*)::int FROM ${wantedRow()}, slots slot
       WHERE ${IS_OFFERED} AND ${isOn('(first.day + ahead)')}) free
-  WHERE count > 0 ORDER BY place LIMIT $limit::int + 1`);
+  WHERE count > 0 ORDER BY place LIMIT $dayCount::int + 1`);
 
 export const SLOTS_OF_DAY = statement(`
   SELECT ${SLOT_COLUMNS} FROM ${wantedRow()}, slots slot ${SLOT_JOINS}
