@@ -92,6 +92,8 @@ export function ListPage({ queries, rows, renderRow, header, footer, empty, onEn
       ListEmptyComponent={empty}
       ListFooterComponent={footer}
       onEndReached={onEndReached ?? (() => fetchMore(queries[0]))}
+      initialNumToRender={8}
+      maxToRenderPerBatch={4}
       windowSize={5}
     />
   );
