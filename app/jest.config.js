@@ -5,4 +5,8 @@ const onPlatform = (platform) => ({
   setupFilesAfterEnv: ['@arnika/test/screens/setup'],
 });
 
-module.exports = { projects: ['ios', 'android'].map(onPlatform), testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(onPlatform),
+  testTimeout: 60_000,
+  maxWorkers: 2,
+};
