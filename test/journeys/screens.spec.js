@@ -27,6 +27,9 @@ const STATES = {
   failed: { has: (screen) => screen.waitsFor, fault: fail },
 };
 
+// With large text, a plain run opens only these states, to save time. A run for the pictures opens all.
+const MOST_CROWDED = ['long data', 'offline', 'lists failed'];
+
 async function inspect(page, name, { isWaiting, isAudited = true } = {}) {
   if (!isWaiting)
     await expect(page.getByRole('progressbar').or(page.locator('[aria-busy=true]'))).toHaveCount(0);
@@ -89,6 +92,8 @@ for (const hasLargeText of [false, true]) {
     });
 
     for (const [state, { has, isLong, isOffline, isBare, fault }] of Object.entries(STATES)) {
+      if (hasLargeText && !process.env.SCREENSHOTS && !MOST_CROWDED.includes(state)) continue;
+
       test(state, async ({ page, phone, patient, clinic }) => {
         await (isBare ? clinic.addTown() : furnish(clinic, patient, isLong));
         if (fault && isBare) await page.route(ALL_RECORDS, fault);
