@@ -31,9 +31,11 @@ const FAILED = {
   tone: 'bad',
   title: 'Payment failed – appointment kept, pay later from details',
 };
+const CANCELLED = { icon: 'close', tone: 'bad', title: 'This visit was cancelled' };
 const NOT_MOVED = { icon: 'close', tone: 'bad', title: 'Your visit stays at its old time' };
 
 function outcomeOf({ status, sheetUrl, moveSlotId }, visit) {
+  if (visit?.status === 'cancelled') return { ...CANCELLED, advice: visit.cancelReason };
   if (sheetUrl) return WAITING;
   const isPaid = status === 'succeeded' || status === 'refunded';
   if (!moveSlotId) return isPaid ? PAID : FAILED;
