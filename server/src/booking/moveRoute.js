@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { offerPayment } from '../payments/routes.js';
+import { offerPayment } from '../payments/checkout.js';
 import { paymentShape } from '../payments/shapes.js';
 import { appointmentShape, presentVisit } from './shapes.js';
 

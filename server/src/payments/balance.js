@@ -4,12 +4,12 @@ import { isOpen } from './shapes.js';
 
 const totalOf = (records) => records.reduce((sum, { amountMinor }) => sum + amountMinor, 0);
 
-const keptOf = (charge) => charge.amountMinor - totalOf(charge.refunds);
+const unrefundedOf = (charge) => charge.amountMinor - totalOf(charge.refunds);
 
 async function refundExcess(work, latestChargeFirst, excess) {
   let left = excess;
   for (const charge of latestChargeFirst) {
-    const amount = Math.min(left, keptOf(charge));
+    const amount = Math.min(left, unrefundedOf(charge));
     if (amount <= 0) continue;
     charge.refunds.push(await recordRefund(work, charge, amount));
     left -= amount;
@@ -44,7 +44,7 @@ export async function saveAndBalance(work, stored, changes = {}) {
     transaction: work.transaction,
   });
   const charges = payments.filter(({ status }) => status === 'succeeded' || status === 'refunded');
-  const kept = () => charges.reduce((sum, charge) => sum + keptOf(charge), visit.deskMinor);
+  const kept = () => charges.reduce((sum, charge) => sum + unrefundedOf(charge), visit.deskMinor);
   const owedAt = (priceMinor) => (visit.status === 'cancelled' || visit.isWaived ? 0 : priceMinor);
 
   await refundExcess(work, charges, kept() - owedAt(visit.priceMinor));

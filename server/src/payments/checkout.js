@@ -7,7 +7,7 @@ import { withPatientLocked } from '../profile/withPatientLocked.js';
 import { saveAndBalance } from './balance.js';
 import { keepOpenPayment, PAYMENT_JOB, recordPayment } from './records.js';
 import { settlePayment } from './settle.js';
-import { sheetUrlOf } from './shapes.js';
+import { presentPayment, sheetUrlOf } from './shapes.js';
 
 const anyPayment = () => true;
 
@@ -54,6 +54,12 @@ export const tryNow = (step, context, payment) =>
   step(context, payment).catch((error) =>
     context.logger.warn({ error, paymentId: payment.id }, 'The processor failed'),
   );
+
+/** A payment that the patient is about to make, with its checkout ready if the processor answers. */
+export async function offerPayment(context, payment) {
+  await tryNow(ensureCheckout, context, payment);
+  return presentPayment(payment, context.settings);
+}
 
 const cancelCheckout = async ({ processor }, { providerRef }) =>
   providerRef && processor.cancelCheckout({ providerRef });

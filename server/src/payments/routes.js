@@ -2,19 +2,13 @@ import { formatMoney } from '@arnika/rules/money';
 import { idInPath } from '../http/fields.js';
 import { orNotFound } from '../http/problem.js';
 import { webPage } from '../http/webPage.js';
-import { askProcessor, ensureCheckout, startPayment, tryNow } from './checkout.js';
+import { askProcessor, ensureCheckout, offerPayment, startPayment, tryNow } from './checkout.js';
 import { isOpen, paymentShape, presentPayment } from './shapes.js';
 
 const BACK_TO_APP = { label: 'Back to Arnika', href: 'arnika://' };
 
 const findByToken = (database, { token }) =>
   database.Payment.findOne({ where: { sheetToken: token } });
-
-/** A payment that the patient is about to make, with its checkout ready if the processor answers. */
-export async function offerPayment(context, payment) {
-  await tryNow(ensureCheckout, context, payment);
-  return presentPayment(payment, context.settings);
-}
 
 export const paymentRoutes = [
   {

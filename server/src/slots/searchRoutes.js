@@ -16,7 +16,7 @@ import {
 } from './search.js';
 import { slotShape } from './shapes.js';
 
-const searchRoute = ({ search, pagedSearch, present = wholeList, ...route }) => ({
+const searchRoute = ({ search, chooseSearch = () => search, present = wholeList, ...route }) => ({
   method: 'get',
   access: 'patient',
   isImpersonal: true,
@@ -26,10 +26,7 @@ const searchRoute = ({ search, pagedSearch, present = wholeList, ...route }) => 
   async handle({ patientId, query }, { database, clock }) {
     if (query.appointmentId) await findOwnVisit({ database }, patientId, query.appointmentId);
     const values = { ...query, patientId, now: clock.now() };
-    return present(
-      await database.run(query.dayCount || query.cursor ? pagedSearch : search, values),
-      query,
-    );
+    return present(await database.run(chooseSearch(query), values), query);
   },
 });
 
@@ -46,8 +43,7 @@ export const slotSearchRoutes = [
   searchRoute({
     path: '/slots/days',
     summary: 'List the days that have a free slot: all of them, or `dayCount` at a time',
-    search: FREE_DAYS,
-    pagedSearch: NEXT_FREE_DAYS,
+    chooseSearch: ({ dayCount, cursor }) => (dayCount || cursor ? NEXT_FREE_DAYS : FREE_DAYS),
     query: withFilters({
       ...cityAndType,
       dayCount: optional(limit.unwrap()),

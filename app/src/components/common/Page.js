@@ -46,10 +46,10 @@ function useRefreshing(queries) {
 }
 
 /** A screen's scrolling body. `queries` are those that it shows. */
-export function Page({ queries = [], children, ...props }) {
+export function Page({ queries = [], children }) {
   const { notice, scrolling } = useRefreshing(queries);
   return (
-    <ScrollView {...scrolling} {...props}>
+    <ScrollView {...scrolling}>
       {notice}
       {children}
     </ScrollView>
